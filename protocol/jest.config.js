@@ -1,0 +1,3 @@
+const {createNodeProject} = require('../test/createNodeProject');
+
+module.exports = createNodeProject('protocol', ['@noble', '@scure']);

@@ -1,0 +1,5 @@
+export * from './templateBody';
+export * from './templateKeyword';
+export * from './templateRevisions';
+export * from './templateSchema';
+export * from './validateTemplate';
