@@ -1,1 +1,2 @@
-export {};
+export * from './searchResultDetailSchema';
+export * from './searchSchema';
