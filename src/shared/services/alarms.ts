@@ -1,0 +1,67 @@
+import type {Appearance} from './appearance';
+
+/** iOS has one sound file for each preset. */
+export const RAMP_SECONDS_PRESETS = [5, 10, 20, 30] as const;
+
+/** The alarms that ring at one instant. Instants are epoch milliseconds. */
+export type AlarmGroup = {
+  /** Stable across plans and snoozes. */
+  id: string;
+  /** Native events about this group report these ids. */
+  alarmIds: string[];
+  fireAt: number;
+  /** If present, the group is snoozed and rings at this instant instead of `fireAt`. */
+  snoozedUntil?: number;
+  /** The latest permitted end of a snooze. Absent if the group has no snooze. */
+  latestSnoozeAt?: number;
+  /** A group that still rings at this instant becomes a missed-alarm notification. */
+  expiresAt: number;
+  isVibrateOnly: boolean;
+  /** For example "Early alarm". */
+  kindLabel: string;
+  /** One line that names every event. */
+  title: string;
+  /** `detail` is, for example, "14:00–15:00 · Room 4". */
+  events: {title: string; detail: string}[];
+  /** `label` is, for example, "starts in". */
+  countdown?: {label: string; targetAt: number};
+  joinUrl?: string;
+  isRunningLateOffered: boolean;
+  isPauseOffered: boolean;
+};
+
+/** A lock-screen countdown to `endAt`, shown from `showAt`. The intervals of a plan are disjoint. */
+export type EventCountdown = {
+  id: string;
+  title: string;
+  detail: string;
+  showAt: number;
+  startAt: number;
+  endAt: number;
+};
+
+/** All that native code needs to ring without JavaScript. */
+export type AlarmPlan = {
+  version: 1;
+  /**
+   * Pending, ringing and snoozed groups. A group that is absent is cancelled and silenced. A native
+   * stop or snooze overrides the plan for as long as the group id remains in it, and a group whose
+   * time has passed is never started by setting a plan.
+   */
+  groups: AlarmGroup[];
+  countdowns: EventCountdown[];
+  /** The second pane of the ringing screen lists the next rows whose `endAt` is in the future. */
+  upcomingEvents: {title: string; dayLabel: string; timeLabel: string; endAt: number}[];
+  rampSeconds: number;
+  appearance: Appearance;
+};
+
+export interface AlarmScheduler {
+  /** Replaces the stored plan. Rejects if the system refuses an alarm. */
+  setPlan(plan: AlarmPlan): Promise<void>;
+  getRingingGroupIds(): Promise<string[]>;
+  /** Acts like the native Stop button, including the queued `alarmStopped` event. */
+  stopGroup(groupId: string): Promise<void>;
+  /** Acts like a native snooze button, including the queued `alarmSnoozed` event. */
+  snoozeGroup(groupId: string, snoozedUntil: number): Promise<void>;
+}

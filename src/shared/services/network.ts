@@ -1,0 +1,22 @@
+import type {Unsubscribe} from './subscription';
+
+/** `local` is any connection that can reach a local network, such as Wi-Fi or Ethernet. */
+export type ConnectionType = 'local' | 'cellular' | 'offline';
+
+export interface NetworkStatus {
+  getConnectionType(): Promise<ConnectionType>;
+  onChange(listener: (connectionType: ConnectionType) => void): Unsubscribe;
+}
+
+export interface Http {
+  /** Null if this build has no backend. */
+  backendUrl: string | null;
+  fetch: typeof fetch;
+}
+
+export type DiscoveredDesktop = {desktopId: string; host: string; port: number};
+
+export interface DesktopDiscovery {
+  /** Browses `_keychime._tcp` for `timeoutMs`. The results are unauthenticated hints. */
+  discoverDesktops(timeoutMs: number): Promise<DiscoveredDesktop[]>;
+}
