@@ -1,0 +1,86 @@
+import {isDeepStrictEqual} from 'node:util';
+import {backendUrlSchema, createBackendClient, deriveDesktopId} from '@keychime/protocol';
+import {DesktopLicence, type LicenceStatus} from './DesktopLicence';
+import type {EnvelopeHandler} from './openRelaySocket';
+import {RelayConnection} from './RelayConnection';
+
+const DEFAULT_CHECK_INTERVAL_MS = 15_000;
+
+export type BackendStatus = {
+  isConnected: boolean;
+  /** `paid` exactly when `licence.state` is `active`. */
+  tier: 'free' | 'paid';
+  licence: LicenceStatus;
+};
+
+type BackendOptions = {
+  backendUrl: string;
+  /** From `generateBackendSecret`. `deriveDesktopId` gives its `desktopId`. */
+  desktopSecret: string;
+  licenceKey: string | null;
+  handleEnvelope: EnvelopeHandler;
+  onStatusChange?: (status: BackendStatus) => void;
+  /** How often to check that the public route still reaches this desktop's socket. */
+  checkIntervalMs?: number;
+  getNow?: () => number;
+};
+
+export type BackendConnection = {
+  getStatus(): BackendStatus;
+  /**
+   * Verifies `licenceKey` and reconnects with its token; the caller then stores the key. Rejects
+   * with a `BackendError` and keeps the previous key if it is invalid, expired or not verifiable.
+   */
+  activateLicence(licenceKey: string): Promise<BackendStatus>;
+  /** Tells the phone at `wakeAddress` that a pass arrived. Rejects with a `BackendError`. */
+  notifyWakeAddress(wakeAddress: string): Promise<void>;
+  close(): void;
+};
+
+/** Connects to the relay in the background and reconnects until `close` is called. */
+export function connectBackend(options: BackendOptions): BackendConnection {
+  const {desktopSecret, licenceKey, handleEnvelope, getNow = Date.now} = options;
+  const backendUrl = backendUrlSchema.parse(options.backendUrl);
+  const client = createBackendClient({backendUrl, fetch});
+  const licence = new DesktopLicence(client, deriveDesktopId(desktopSecret), licenceKey, getNow);
+  const relay = new RelayConnection({
+    backendUrl,
+    desktopSecret,
+    client,
+    licence,
+    handleEnvelope,
+    checkIntervalMs: options.checkIntervalMs ?? DEFAULT_CHECK_INTERVAL_MS,
+    onChange: reportStatus,
+  });
+  let reportedStatus = getStatus();
+
+  function getStatus(): BackendStatus {
+    const licenceStatus = licence.getStatus();
+    return {
+      isConnected: relay.isOpen(),
+      tier: licenceStatus.state === 'active' ? 'paid' : 'free',
+      licence: licenceStatus,
+    };
+  }
+
+  function reportStatus(): void {
+    const status = getStatus();
+    if (!isDeepStrictEqual(status, reportedStatus)) {
+      reportedStatus = status;
+      options.onStatusChange?.(status);
+    }
+  }
+
+  void relay.connect();
+
+  return {
+    getStatus,
+    async activateLicence(newLicenceKey) {
+      await licence.activateKey(newLicenceKey);
+      await relay.replaceSocket();
+      return getStatus();
+    },
+    notifyWakeAddress: client.notifyWakeAddress,
+    close: () => relay.close(),
+  };
+}

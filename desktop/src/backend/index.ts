@@ -1,0 +1,1 @@
+export {type BackendConnection, type BackendStatus, connectBackend} from './connectBackend';
