@@ -1,1 +1,13 @@
-export {};
+export * from './createDesktopClient';
+export {formatDesktopAddress, isLocalAddress} from './desktopAddress';
+export * from './directTransport';
+export * from './downloadFile';
+export * from './envelope';
+export type {SendEnvelope} from './exchangeMessage';
+export * from './LinkError';
+export * from './linkFormat';
+export * from './linkMethods';
+export * from './messages';
+export * from './pairingLink';
+export * from './probeAddresses';
+export * from './requestPairing';
