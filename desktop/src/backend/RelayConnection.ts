@@ -2,7 +2,7 @@ import {type BackendClient, type BackendError, generateBackendSecret} from '@key
 import {WebSocket} from 'ws';
 import type {DesktopLicence} from './DesktopLicence';
 import {getReconnectDelay} from './getReconnectDelay';
-import {type EnvelopeHandler, openRelaySocket} from './openRelaySocket';
+import {type EnvelopeHandler, isSocketResponsive, openRelaySocket} from './openRelaySocket';
 
 type RelayConnectionOptions = {
   backendUrl: string;
@@ -77,7 +77,8 @@ export class RelayConnection {
 
   private scheduleCheck(socket: WebSocket, connectionId: string): void {
     this.timer = setTimeout(async () => {
-      const isUsable = await this.checkConnection(connectionId);
+      const isUsable =
+        (await isSocketResponsive(socket)) && (await this.checkConnection(connectionId));
       if (socket !== this.socket) {
         return;
       }

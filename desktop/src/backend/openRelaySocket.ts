@@ -1,3 +1,4 @@
+import {once} from 'node:events';
 import {
   BACKEND_TIMEOUT_MS,
   deriveDesktopId,
@@ -43,4 +44,13 @@ export function openRelaySocket(options: RelaySocketOptions): WebSocket {
     socket.send(response ? Buffer.concat([replyId, response]) : replyId);
   });
   return socket;
+}
+
+/** Returns false if a ping gets no answer, as after a network change that sends no TCP reset. */
+export function isSocketResponsive(socket: WebSocket): Promise<boolean> {
+  socket.ping();
+  return once(socket, 'pong', {signal: AbortSignal.timeout(BACKEND_TIMEOUT_MS)}).then(
+    () => true,
+    () => false,
+  );
 }

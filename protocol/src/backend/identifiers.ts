@@ -8,9 +8,13 @@ const SECRET_BYTES = 32;
 /** 32 bytes in unpadded base64url: a desktop secret, reply secret, reply id or connection id. */
 export const backendSecretSchema = z
   .string()
-  .regex(/^[\w-]{43}$/, 'Expected 32 bytes in unpadded base64url');
+  // The last character holds four bits, followed by two zero bits.
+  .regex(/^[\w-]{42}[AEIMQUYcgkosw048]$/, 'Expected 32 bytes in unpadded base64url');
 
-export const wakeAddressSchema = backendSecretSchema.describe('Wake address');
+/** 32 random bytes in unpadded base64url. The backend compares an address and never decodes it. */
+export const wakeAddressSchema = z
+  .string()
+  .regex(/^[\w-]{43}$/, 'Expected 43 base64url characters');
 
 export const desktopIdSchema = z.uuid();
 
