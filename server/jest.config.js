@@ -1,3 +1,3 @@
 const {createNodeProject} = require('../test/createNodeProject');
 
-module.exports = createNodeProject('server', ['@noble', '@scure']);
+module.exports = createNodeProject('server', ['@noble', '@scure', 'jose', 'node-pg-migrate']);

@@ -1,0 +1,172 @@
+import {BackendError, REPLY_ID_LENGTH} from '@keychime/protocol';
+import type {WebSocket} from 'ws';
+import {replaceConnection} from '../http/replaceConnection';
+
+const MAX_EXCHANGES_PER_DESKTOP = 32;
+
+type RelayLimits = {
+  replyTimeoutMs: number;
+  /** The total size of the envelopes in memory above which a new request is refused. */
+  maxBufferedBytes: number;
+};
+
+type DesktopIdentity = {
+  desktopId: string;
+  connectionId: string;
+  /** The expiry of the desktop's token; 0 without a valid one. */
+  paidUntil: number;
+};
+
+type DesktopConnection = DesktopIdentity & {socket: WebSocket; exchangeCount: number};
+
+/** One request, from its arrival until the phone has its reply or `replyTimeoutMs` has passed. */
+type Exchange = {
+  connection: DesktopConnection;
+  timer: NodeJS.Timeout;
+  byteCount: number;
+  isRequestFlushed: boolean;
+  reply: Buffer | null;
+  /** Set while the phone waits. Receives null if no reply will come. */
+  resolveWait: ((reply: Buffer | null) => void) | null;
+};
+
+/** Matches phones' requests with the replies of the desktops connected to this process. */
+export class Relay {
+  private readonly connections = new Map<string, DesktopConnection>();
+  private readonly exchanges = new Map<string, Exchange>();
+  private bufferedBytes = 0;
+  private resolveDrain: (() => void) | null = null;
+
+  constructor(
+    private readonly limits: RelayLimits,
+    private readonly getNow: () => number,
+  ) {}
+
+  addDesktop(identity: DesktopIdentity, socket: WebSocket): void {
+    const connection = {...identity, socket, exchangeCount: 0};
+    replaceConnection(this.connections, identity.desktopId, connection);
+    socket.on('message', (frame: Buffer) => this.receiveFrame(connection, frame));
+    socket.on('close', () => this.endUnansweredExchanges(connection));
+  }
+
+  /** Throws unless a request for `desktopId` would be forwarded to `connectionId`. */
+  assertReachable(desktopId: string, connectionId: string): void {
+    if (this.connections.get(desktopId)?.connectionId !== connectionId) {
+      throw new BackendError('desktopNotConnected', 'This instance does not hold the connection');
+    }
+    this.getPaidConnection(desktopId);
+  }
+
+  forwardRequest(desktopId: string, replyId: string, envelope: Buffer): void {
+    const connection = this.getPaidConnection(desktopId);
+    if (this.exchanges.has(replyId)) {
+      throw new BackendError('invalidRequest', 'The reply id is already in use');
+    }
+    if (
+      connection.exchangeCount >= MAX_EXCHANGES_PER_DESKTOP ||
+      this.bufferedBytes >= this.limits.maxBufferedBytes ||
+      this.resolveDrain !== null
+    ) {
+      throw new BackendError('overloaded', 'The relay accepts no further request at present');
+    }
+
+    const exchange: Exchange = {
+      connection,
+      timer: setTimeout(() => this.expireExchange(replyId, exchange), this.limits.replyTimeoutMs),
+      byteCount: envelope.length,
+      isRequestFlushed: false,
+      reply: null,
+      resolveWait: null,
+    };
+    this.exchanges.set(replyId, exchange);
+    this.bufferedBytes += envelope.length;
+    connection.exchangeCount++;
+    connection.socket.send(Buffer.concat([Buffer.from(replyId, 'latin1'), envelope]), () => {
+      exchange.isRequestFlushed = true;
+    });
+  }
+
+  /** Returns the reply once. A second call for the same `replyId` throws `notFound`. */
+  async takeReply(desktopId: string, replyId: string): Promise<Buffer> {
+    const exchange = this.exchanges.get(replyId);
+    if (exchange?.connection.desktopId !== desktopId || exchange.resolveWait !== null) {
+      throw new BackendError('notFound', 'No pending request has this reply secret');
+    }
+    const reply = await new Promise<Buffer | null>(resolve => {
+      exchange.resolveWait = resolve;
+      const {socket} = exchange.connection;
+      if (exchange.reply !== null || socket.readyState === socket.CLOSED) {
+        this.endExchange(replyId, exchange);
+      }
+    });
+    if (reply === null) {
+      throw new BackendError('timeout', 'The request was forwarded, but no reply arrived');
+    }
+    if (reply.length === 0) {
+      throw new BackendError('envelopeRejected', 'The desktop could not open the envelope');
+    }
+    return reply;
+  }
+
+  /** Refuses new requests and resolves when those in progress have ended. */
+  drainExchanges(): Promise<void> {
+    return new Promise(resolve => {
+      this.resolveDrain = resolve;
+      if (this.exchanges.size === 0) {
+        resolve();
+      }
+    });
+  }
+
+  private getPaidConnection(desktopId: string): DesktopConnection {
+    const connection = this.connections.get(desktopId);
+    if (!connection) {
+      throw new BackendError('desktopNotConnected', 'The desktop is not connected');
+    }
+    if (connection.paidUntil <= this.getNow()) {
+      throw new BackendError('desktopUnpaid', 'The desktop has no valid paid tier token');
+    }
+    return connection;
+  }
+
+  private receiveFrame(connection: DesktopConnection, frame: Buffer): void {
+    const replyId = frame.toString('latin1', 0, REPLY_ID_LENGTH);
+    const exchange = this.exchanges.get(replyId);
+    if (exchange?.connection !== connection || exchange.reply !== null) {
+      return;
+    }
+    exchange.reply = frame.subarray(REPLY_ID_LENGTH);
+    exchange.byteCount += exchange.reply.length;
+    this.bufferedBytes += exchange.reply.length;
+    if (exchange.resolveWait !== null) {
+      this.endExchange(replyId, exchange);
+    }
+  }
+
+  private endUnansweredExchanges(connection: DesktopConnection): void {
+    for (const [replyId, exchange] of this.exchanges) {
+      if (exchange.connection === connection && exchange.resolveWait !== null) {
+        this.endExchange(replyId, exchange);
+      }
+    }
+  }
+
+  private expireExchange(replyId: string, exchange: Exchange): void {
+    this.endExchange(replyId, exchange);
+    // A send buffer that does not drain would act as a queue, and grow without limit.
+    if (!exchange.isRequestFlushed) {
+      exchange.connection.socket.terminate();
+    }
+  }
+
+  private endExchange(replyId: string, exchange: Exchange): void {
+    clearTimeout(exchange.timer);
+    this.exchanges.delete(replyId);
+    this.bufferedBytes -= exchange.byteCount;
+    exchange.connection.exchangeCount--;
+    exchange.resolveWait?.(exchange.reply);
+    if (this.exchanges.size === 0) {
+      this.resolveDrain?.();
+    }
+  }
+}

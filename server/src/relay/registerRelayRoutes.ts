@@ -1,0 +1,109 @@
+import {hash} from 'node:crypto';
+import {
+  BackendError,
+  backendSecretSchema,
+  deriveDesktopId,
+  MAX_RELAY_ENVELOPE_BYTES,
+  RELAY_CONTENT_TYPE,
+  RELAY_HEADERS,
+} from '@keychime/protocol';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
+import type {RelayTokens} from '../entitlements/createRelayTokens';
+import type {SocketPool} from '../http/SocketPool';
+import type {Relay} from './Relay';
+
+/** A file of 50 MiB takes 200 requests, so the relay's limit is a multiple of the other routes'. */
+const RELAY_RATE_FACTOR = 10;
+
+type RelayRoute = {Params: {desktopId: string}};
+
+type RelayRouteOptions = {
+  relay: Relay;
+  tokens: RelayTokens;
+  socketPool: SocketPool;
+  requestsPerMinute: number;
+};
+
+function getBearerToken(request: FastifyRequest): string {
+  return request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+}
+
+function getSecretHeader(request: FastifyRequest, name: string): string {
+  const result = backendSecretSchema.safeParse(request.headers[name]);
+  if (!result.success) {
+    throw new BackendError('invalidRequest', `${name} must be 32 bytes in unpadded base64url`);
+  }
+  return result.data;
+}
+
+export function registerRelayRoutes(app: FastifyInstance, options: RelayRouteOptions): void {
+  const {relay, tokens, socketPool, requestsPerMinute} = options;
+
+  app.addContentTypeParser(RELAY_CONTENT_TYPE, {parseAs: 'buffer'}, (_request, body, done) =>
+    done(null, body),
+  );
+  app.decorateRequest('paidUntil', 0);
+
+  app.post<RelayRoute>(
+    '/relay/:desktopId',
+    {
+      bodyLimit: MAX_RELAY_ENVELOPE_BYTES,
+      config: {rateLimit: {max: requestsPerMinute * RELAY_RATE_FACTOR}},
+    },
+    async (request, reply) => {
+      if (!(await tokens.isPhonePaid(getBearerToken(request)))) {
+        throw new BackendError('phoneUnpaid', 'The phone has no valid paid tier token');
+      }
+      if (!Buffer.isBuffer(request.body)) {
+        throw new BackendError('unsupportedMediaType', `The body must be ${RELAY_CONTENT_TYPE}`);
+      }
+      const replyId = getSecretHeader(request, RELAY_HEADERS.replyId);
+      relay.forwardRequest(request.params.desktopId, replyId, request.body);
+      reply.code(202);
+    },
+  );
+
+  // Only a request that the route above has counted can wait here, so this needs no rate limit.
+  app.get<RelayRoute>(
+    '/relay/:desktopId/inbox',
+    {config: {rateLimit: false}},
+    async (request, reply) => {
+      const replySecret = getSecretHeader(request, RELAY_HEADERS.replySecret);
+      // Equals deriveReplyId(replySecret), with the faster native hash.
+      const replyId = hash('sha256', Buffer.from(replySecret, 'base64url'), 'base64url');
+      const envelope = await relay.takeReply(request.params.desktopId, replyId);
+      reply.header('content-type', RELAY_CONTENT_TYPE);
+      return envelope;
+    },
+  );
+
+  app.route<RelayRoute>({
+    method: 'GET',
+    url: '/relay/:desktopId/connection',
+    async preHandler(request) {
+      const {desktopId} = request.params;
+      getSecretHeader(request, RELAY_HEADERS.connectionId);
+      if (deriveDesktopId(getSecretHeader(request, RELAY_HEADERS.desktopSecret)) !== desktopId) {
+        throw new BackendError('unauthorized', 'The desktop secret does not match desktopId');
+      }
+      if (request.ws) {
+        const paidUntil = await tokens.getDesktopExpiry(getBearerToken(request), desktopId);
+        request.setDecorator('paidUntil', paidUntil);
+        socketPool.assertCapacity(request);
+      }
+    },
+    wsHandler(socket, request) {
+      const {desktopId} = request.params;
+      const connectionId = getSecretHeader(request, RELAY_HEADERS.connectionId);
+      const paidUntil = request.getDecorator<number>('paidUntil');
+      socketPool.addSocket(socket, request);
+      relay.addDesktop({desktopId, connectionId, paidUntil}, socket);
+    },
+    // Without an upgrade, the route tells a desktop whether its socket is the one reached.
+    async handler(request, reply) {
+      const connectionId = getSecretHeader(request, RELAY_HEADERS.connectionId);
+      relay.assertReachable(request.params.desktopId, connectionId);
+      reply.code(204);
+    },
+  });
+}
