@@ -1,3 +1,3 @@
 const {createNodeProject} = require('../test/createNodeProject');
 
-module.exports = createNodeProject('desktop', ['@noble', '@scure']);
+module.exports = createNodeProject('desktop', ['@exodus', '@noble', '@scure', 'jose', 'libqp']);
