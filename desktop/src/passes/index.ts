@@ -1,0 +1,2 @@
+export {detectPasses, isPassAttachment, type PassMail} from './detectPasses';
+export {openPassStore, type PassStore} from './PassStore';

@@ -1,0 +1,55 @@
+import {createReadStream} from 'node:fs';
+import {computeHash} from '../lib/computeHash';
+import {readFileBytes, readFileRange} from './readFileBytes';
+import {splitMbox, unescapeMboxMessage} from './splitMbox';
+import type {SourceFile} from './types';
+
+const MAILDIR_MESSAGE_PATTERN = /[/\\](cur|new)[/\\][^/\\]+$/;
+const MAILDIR_TRASHED_PATTERN = /[:;!]2,[A-S]*T[A-Za-z]*$/;
+const MBOX_SIGNATURE = 'From ';
+const MBOX_CHUNK_BYTES = 1024 * 1024;
+/** A mail client edits only the headers of a stored message, so the rest need not be hashed. */
+const MBOX_FINGERPRINT_BYTES = 8192;
+
+type RawMessage = {fingerprint: string; getBytes(): Buffer};
+
+function createRawMessage(bytes: Buffer): RawMessage {
+  return {fingerprint: computeHash(bytes), getBytes: () => bytes};
+}
+
+/** An `.emlx` file is a line with a byte count, the message, and a property list. */
+function unwrapEmlx(bytes: Buffer): Buffer {
+  const [countLine, byteCount] = /^(\d+) *\r?\n/.exec(bytes.toString('latin1', 0, 32)) ?? [];
+  if (!countLine) {
+    throw new Error('Not an .emlx file: the first line is not a byte count.');
+  }
+  return bytes.subarray(countLine.length, countLine.length + Number(byteCount));
+}
+
+async function* readMbox(filePath: string): AsyncGenerator<RawMessage> {
+  const chunks = createReadStream(filePath, {encoding: 'latin1', highWaterMark: MBOX_CHUNK_BYTES});
+  for await (const message of splitMbox(chunks)) {
+    yield {
+      fingerprint: computeHash(`${message.length}\n${message.slice(0, MBOX_FINGERPRINT_BYTES)}`),
+      getBytes: () => unescapeMboxMessage(message),
+    };
+  }
+}
+
+/** Yields the RFC 5322 messages of a file. A mail client's other files yield none. */
+export async function* readRawMessages(
+  file: Pick<SourceFile, 'path' | 'size'>,
+): AsyncGenerator<RawMessage> {
+  if (file.size === 0 || MAILDIR_TRASHED_PATTERN.test(file.path)) {
+    return;
+  }
+  if (/\.emlx$/i.test(file.path)) {
+    yield createRawMessage(unwrapEmlx(readFileBytes(file)));
+  } else if (/\.eml$/i.test(file.path) || MAILDIR_MESSAGE_PATTERN.test(file.path)) {
+    yield createRawMessage(readFileBytes(file));
+  } else if (readFileRange(file.path, 0, MBOX_SIGNATURE.length).toString() === MBOX_SIGNATURE) {
+    yield* readMbox(file.path);
+  } else if (/\.mbox$/i.test(file.path)) {
+    throw new Error(`Not an mbox file: it does not start with "${MBOX_SIGNATURE}".`);
+  }
+}

@@ -1,0 +1,36 @@
+import type {SearchResultDetail} from '@keychime/protocol';
+import type {PassMail} from '../../passes';
+
+export type SourceFile = {
+  path: string;
+  /** The parent directory for display, starting at the source directory's name. */
+  displayDirectory: string;
+  /** In bytes. */
+  size: number;
+  /** In epoch milliseconds. */
+  modifiedAt: number;
+};
+
+type OmitDerivedKeys<Detail> = Detail extends unknown
+  ? Omit<Detail, 'text' | 'isTruncated' | 'fileId'>
+  : never;
+
+export type IndexItem = {
+  /** Stable across re-indexing, and equal for copies of the same content. */
+  resultId: string;
+  properties: OmitDerivedKeys<SearchResultDetail>;
+  /** The body, which is the preferred source of a snippet. */
+  text: string;
+  /** Searchable values besides the title and the body. */
+  metadata: string[];
+};
+
+export type RecordContent = {item?: IndexItem; passMail?: PassMail};
+
+/** One message, card or note of a file. It is parsed only if its fingerprint is not indexed. */
+export type SourceRecord = {
+  fingerprint: string;
+  parse(): RecordContent | Promise<RecordContent>;
+};
+
+export type FileReader = (file: SourceFile) => Iterable<SourceRecord> | AsyncIterable<SourceRecord>;

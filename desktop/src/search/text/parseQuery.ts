@@ -1,0 +1,16 @@
+import type {SearchKind} from '@keychime/protocol';
+import {tokenizeText} from './foldText';
+
+/** Tokens that must be adjacent. The last one matches as a prefix. */
+export type Phrase = string[];
+
+/** Returns one phrase per word of `query`. Punctuation only separates tokens. */
+export function parseQuery(query: string): Phrase[] {
+  return [...new Set(query.split(/\s+/))].map(tokenizeText).filter(tokens => tokens.length > 0);
+}
+
+/** Tokens contain no ASCII punctuation, so inside quotes none can act as FTS5 syntax. */
+export function buildMatchExpression(phrases: Phrase[], kind?: SearchKind): string {
+  const terms = phrases.map(tokens => `text : "${tokens.join(' ')}" *`);
+  return (kind ? [...terms, `kind : ${kind}`] : terms).join(' AND ');
+}
