@@ -1,0 +1,2 @@
+export {deliverPassMail} from './deliverPassMail';
+export {writeSampleData} from './writeSampleData';
