@@ -10,7 +10,7 @@ export const linkRequestSchema = z.object({
   id: z.string().min(1).max(64),
   /** Epoch milliseconds on the desktop's clock, as far as the phone knows it. */
   sentAt: z.int(),
-  method: z.string(),
+  method: z.string().max(64),
   params: z.unknown(),
 });
 

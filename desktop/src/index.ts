@@ -1,0 +1,2 @@
+export {configSchema} from './config/configSchema';
+export {startDaemon, type Daemon} from './startDaemon';
