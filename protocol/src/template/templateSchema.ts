@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 export const MAX_TITLE_LENGTH = 60;
 export const MAX_BODY_LENGTH = 10_000;
+export const MAX_DAY_OFFSET = 36_500;
 
 export const BLANK_TYPES = [
   'text',
@@ -28,7 +29,7 @@ export const blankDraftSchema = z.object({
   /** `short`, `medium` (the default), `long`, `full` or a Unicode date pattern. */
   dateFormat: z.string().optional(),
   /** Days added to the date of the `today` source. */
-  dayOffset: z.int().optional(),
+  dayOffset: z.int().min(-MAX_DAY_OFFSET).max(MAX_DAY_OFFSET).optional(),
   /** Weather blanks. */
   location: z.string().optional(),
   temperatureUnit: z.enum(['celsius', 'fahrenheit']).optional(),

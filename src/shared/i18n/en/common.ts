@@ -1,0 +1,32 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  delete: 'Delete',
+  dismissDialog: 'Dismiss dialog',
+  done: 'Done',
+  loading: 'Loading',
+  off: 'Off',
+  on: 'On',
+  openSettings: 'Open settings',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+  saveFailed: 'Could not save. Free some space on this phone and try again.',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you typed will be lost.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  tabs: {Templates: 'Templates', Alarms: 'Alarms', Desktop: 'Desktop', Settings: 'Settings'},
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your saved templates and the alarms already set are not affected.',
+  },
+  loadFailure: {
+    title: 'Keychime could not open its data',
+    message: 'Nothing was deleted. Check that this phone has free space, then try again.',
+  },
+} as const;

@@ -1,0 +1,1 @@
+export const paidTier = {} as const;
