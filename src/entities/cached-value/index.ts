@@ -1,0 +1,10 @@
+export {
+  cachedValuesReducer,
+  loadCachedValues,
+  MAX_CACHE_AGE_MS,
+  selectCachedValues,
+  type CacheValue,
+} from './cachedValueSlice';
+export {fetchValue, refreshCachedValues, type ValueFailure, type ValueResult} from './fetchValue';
+export {formatCachedValue} from './formatCachedValue';
+export {getValueQuery} from './valueQuery';

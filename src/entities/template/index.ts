@@ -1,0 +1,13 @@
+export {getSourceValue, isNumberText, SOURCES_BY_TYPE} from './model/blankSources';
+export {moveFavorite, setFavorite} from './model/editFavorites';
+export {addTemplates, deleteTemplate, editTemplate, restoreTemplate} from './model/editTemplates';
+export {DATE_STYLES, formatBlankDate, isValidDateFormat} from './model/formatBlankDate';
+export {renderTemplate, type BlankValues} from './model/renderTemplate';
+export {createTemplateSearch} from './model/searchTemplates';
+export * from './model/templateSelectors';
+export {templatesReducer} from './model/templateSlice';
+export * from './model/templateStorage';
+export {getBlankLabel} from './ui/blankPresentation';
+export {BlankRow} from './ui/BlankRow';
+export {HighlightedTokens} from './ui/HighlightedTokens';
+export {TemplateSummary} from './ui/TemplateSummary';

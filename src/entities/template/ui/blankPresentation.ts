@@ -1,0 +1,35 @@
+import type {BlankDraft, BlankType} from '@keychime/protocol';
+import {t} from '../../../shared/i18n';
+import type {IconName} from '../../../shared/ui';
+
+const BLANK_TYPE_ICONS: Record<BlankType, IconName> = {
+  text: 'text-cursor-input',
+  multiline: 'text-align-left',
+  date: 'calendar',
+  choice: 'bulletlist',
+  photo: 'image',
+  number: 'hash',
+  weather: 'cloud-sun',
+  currency: 'coins',
+};
+
+export function getBlankIcon({type, source}: BlankDraft): IconName {
+  return source === 'userName' ? 'user' : BLANK_TYPE_ICONS[type];
+}
+
+export function getBlankLabel({label, key}: BlankDraft): string {
+  return label || key;
+}
+
+/** Returns, for example, "Date · today · required". */
+export function describeBlank(blank: BlankDraft): string {
+  const details = [
+    t(`templates.blankTypes.${blank.type}`),
+    blank.location,
+    blank.fromCurrency && blank.toCurrency && `${blank.fromCurrency} → ${blank.toCurrency}`,
+    blank.options && t('templates.optionCount', {count: blank.options.length}),
+    blank.source !== 'none' && t(`templates.sourceHints.${blank.source}`),
+    blank.required && t('templates.required'),
+  ];
+  return details.filter(Boolean).join(' · ');
+}
