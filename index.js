@@ -1,0 +1,5 @@
+import './src/shared/native/installPolyfills';
+import {registerApp} from './src/app';
+import {createNativeServices} from './src/shared/native';
+
+registerApp(createNativeServices());

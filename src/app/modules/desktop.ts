@@ -1,0 +1,5 @@
+import type {AppModule} from './AppModule';
+
+export const desktopReducers = {};
+
+export const desktopModule: AppModule = {};

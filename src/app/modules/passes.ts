@@ -1,0 +1,5 @@
+import type {AppModule} from './AppModule';
+
+export const passesReducers = {};
+
+export const passesModule: AppModule = {};
