@@ -8,6 +8,7 @@ const ESM_PACKAGES = [
   '@scure',
   'async-mutex',
   'immer',
+  'jose',
   'plist',
   'react-redux',
   'standard-navigation',

@@ -1,0 +1,19 @@
+// The entry point of debug builds: real services, except push and billing, which need store accounts.
+import '../../src/shared/native/installPolyfills';
+import {DevSettings} from 'react-native';
+import {registerApp} from '../../src/app';
+import {createNativeServices} from '../../src/shared/native';
+import {createFakeBilling} from '../fakes/billing';
+import {createMemoryStateStorage} from '../fakes/fakeState';
+import {createFakePushChannel} from '../fakes/push';
+
+const nativeServices = createNativeServices();
+const stateStorage = createMemoryStateStorage();
+const push = createFakePushChannel(stateStorage);
+const billing = createFakeBilling(stateStorage, nativeServices.clock, console.info);
+
+// Calendar changes, boots and alarms still wake the app through the native channel.
+nativeServices.push.onWake(push.triggerWake);
+DevSettings.addMenuItem('Send a wake-up', push.triggerWake);
+
+registerApp({...nativeServices, push, billing});

@@ -1,0 +1,5 @@
+import type {FakeServices} from '../fakes/createFakeServices';
+
+export function createBrowserAlarmServices(_services: FakeServices) {
+  return {};
+}

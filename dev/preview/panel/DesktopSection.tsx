@@ -1,0 +1,5 @@
+import type {SectionProps} from './controls';
+
+export function DesktopSection(_props: SectionProps) {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type {SectionProps} from './controls';
+
+export function PassesSection(_props: SectionProps) {
+  return null;
+}
