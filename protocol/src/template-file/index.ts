@@ -1,1 +1,2 @@
-export {};
+export * from './templateFile';
+export * from './TemplateFileError';

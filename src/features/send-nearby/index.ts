@@ -1,0 +1,1 @@
+export {sendTemplateNearby} from './sendTemplateNearby';
