@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import {createRequestId} from '@keychime/protocol';
 import {startTestDesktop} from './support/startTestDesktop';
-import {createTemporaryDirectory} from './support/testResources';
+import {createTestDirectory} from './support/testResources';
 
 const NOTE_ACTION = {actionName: 'Append to a note', text: 'Buy milk'};
 
@@ -12,7 +12,7 @@ async function pairWithScript(script: string, ...args: string[]) {
 }
 
 it('passes shell syntax in the text and in an argument to a command unchanged', async () => {
-  const outputPath = path.join(createTemporaryDirectory(), 'output $HOME.txt');
+  const outputPath = path.join(createTestDirectory(), 'output $HOME.txt');
   const phone = await pairWithScript(
     'fs.writeFileSync(process.argv[1], fs.readFileSync(0))',
     outputPath,

@@ -11,7 +11,7 @@ import {
 } from '@keychime/protocol';
 import {z} from 'zod';
 import {MINUTE_MS, START_TIME, startTestDesktop} from './support/startTestDesktop';
-import {addCleanup} from './support/testResources';
+import {trackResource} from './support/testResources';
 
 const COPY_ACTION = {actionName: 'Copy to clipboard', text: 'Hello'};
 
@@ -22,12 +22,12 @@ async function startCapturingProxy(targetPort: number) {
     const targetSocket = connect(targetPort, '127.0.0.1');
     for (const socket of [clientSocket, targetSocket]) {
       socket.on('data', chunk => chunks.push(chunk));
-      addCleanup(() => socket.destroy());
+      trackResource({close: () => socket.destroy()});
     }
     clientSocket.pipe(targetSocket).pipe(clientSocket);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
-  addCleanup(() => server.close());
+  trackResource(server);
   const {port} = z.object({port: z.int()}).parse(server.address());
   return {address: `127.0.0.1:${port}`, getTraffic: () => Buffer.concat(chunks)};
 }

@@ -46,7 +46,7 @@ const commandSchemas = {
     result: templateSchema,
   },
   importTemplates: {
-    params: z.object({drafts: z.array(templateDraftSchema)}),
+    params: z.object({entries: z.array(z.union([templateSchema, templateDraftSchema]))}),
     result: z.array(
       z.object({title: z.string(), isImported: z.boolean(), notes: z.array(z.string())}),
     ),

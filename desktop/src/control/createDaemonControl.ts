@@ -79,7 +79,7 @@ export function createDaemonControl(dependencies: ControlDependencies): DaemonCo
     listTemplates: async () =>
       templates.listLiveTemplates().sort((left, right) => left.title.localeCompare(right.title)),
     saveTemplate: async ({draft, templateId}) => templates.saveTemplate(draft, templateId),
-    importTemplates: async ({drafts}) => templates.importTemplates(drafts),
+    importTemplates: async ({entries}) => templates.importTemplates(entries),
     deleteTemplate: async ({templateId}) => templates.deleteTemplate(templateId),
 
     async activateLicence({licenceKey}) {

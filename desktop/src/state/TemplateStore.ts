@@ -6,6 +6,7 @@ import {
   type Template,
   type TemplateChange,
   type TemplateDraft,
+  type TemplateFileEntry,
   type TemplateLibrary,
   type TemplateLookup,
 } from '@keychime/protocol';
@@ -50,9 +51,9 @@ export class TemplateStore implements TemplateLibrary {
     return template;
   }
 
-  importTemplates(drafts: TemplateDraft[]): ImportOutcome[] {
+  importTemplates(entries: TemplateFileEntry[]): ImportOutcome[] {
     const context = {now: this.getNow(), createId: randomUUID};
-    const {templates, outcomes} = planImport(drafts, this.listLiveTemplates(), context);
+    const {templates, outcomes} = planImport(entries, this.listTemplates(), context);
     this.putTemplates(templates);
     return outcomes;
   }

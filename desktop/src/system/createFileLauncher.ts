@@ -35,6 +35,7 @@ function getShowItemsCall(filePath: string): ProgramCall {
     program: 'dbus-send',
     args: [
       '--session',
+      '--type=method_call',
       '--print-reply',
       '--dest=org.freedesktop.FileManager1',
       '/org/freedesktop/FileManager1',

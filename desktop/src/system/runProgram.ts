@@ -30,6 +30,9 @@ export async function runProgram({
   const child = spawn(program, args, {
     ...spawnOptions,
     cwd: homedir(),
+    // Ctrl+C on the daemon must not close an application that it opened. On Windows this option
+    // would show a console window, and Explorer starts applications independently.
+    detached: process.platform !== 'win32',
     stdio: ['pipe', 'ignore', 'inherit'],
   });
   child.unref();

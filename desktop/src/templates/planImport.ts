@@ -1,11 +1,15 @@
 import {
   createTemplate,
   findUnusedKeyword,
+  isTemplateRecord,
+  mergeTemplate,
   normalizeKeyword,
+  reviseTemplate,
   toTemplateDraft,
   type RevisionContext,
   type Template,
   type TemplateDraft,
+  type TemplateFileEntry,
 } from '@keychime/protocol';
 import {getTemplateProblems, getUsedKeywords} from './getTemplateProblems';
 
@@ -16,41 +20,74 @@ function getContentKey(draft: TemplateDraft): string {
   return JSON.stringify(toTemplateDraft({...draft, keyword: undefined}));
 }
 
-function getImportNotes(draft: TemplateDraft, {keyword}: Template): string[] {
+function getImportNotes(entry: TemplateDraft, {keyword}: Template): string[] {
   return [
-    ...(keyword === draft.keyword ? [] : [`${draft.keyword} is in use, so it has ${keyword}.`]),
-    ...(draft.isAction ? [`It runs the action "${draft.desktopAction}".`] : []),
+    ...(keyword === entry.keyword ? [] : [`${entry.keyword} is in use, so it has ${keyword}.`]),
+    ...(entry.isAction ? [`It runs the action "${entry.desktopAction}".`] : []),
   ];
 }
 
-/** Skips duplicates and invalid drafts, and renames keywords that are in use. */
+/** Returns undefined if `stored` is live and at least as new as `record`. */
+function restoreRecord(stored: Template, record: Template, context: RevisionContext) {
+  return stored.deleted
+    ? reviseTemplate(stored, record, context)
+    : mergeTemplate(stored, record)?.template;
+}
+
+/**
+ * Skips duplicates and invalid entries, and renames keywords that are in use. An exported record
+ * keeps its id and timestamps, so that a sync with the phone that exported it adds no second copy.
+ */
 export function planImport(
-  drafts: TemplateDraft[],
-  liveTemplates: Template[],
+  entries: TemplateFileEntry[],
+  storedTemplates: Template[],
   context: RevisionContext,
 ): {templates: Template[]; outcomes: ImportOutcome[]} {
+  const templatesById = new Map(storedTemplates.map(template => [template.id, template]));
+  const liveTemplates = storedTemplates.filter(template => !template.deleted);
   const usedKeywords = getUsedKeywords(liveTemplates);
   const contentKeys = new Set(liveTemplates.map(getContentKey));
   const templates: Template[] = [];
-  const outcomes: ImportOutcome[] = [];
 
-  for (const draft of drafts) {
-    const keyword = draft.keyword && findUnusedKeyword(draft.keyword, usedKeywords);
-    const template = createTemplate({...draft, keyword}, context);
-    const contentKey = getContentKey(draft);
-    const problems = contentKeys.has(contentKey)
-      ? ['You already have this template.']
-      : getTemplateProblems(template, usedKeywords);
-    if (problems.length > 0) {
-      outcomes.push({title: draft.title, isImported: false, notes: problems});
-      continue;
+  function createRecord(entry: TemplateFileEntry): Template | undefined {
+    if (contentKeys.has(getContentKey(entry))) {
+      return undefined;
     }
-    templates.push(template);
-    outcomes.push({title: draft.title, isImported: true, notes: getImportNotes(draft, template)});
-    contentKeys.add(contentKey);
-    if (keyword) {
-      usedKeywords.add(normalizeKeyword(keyword));
-    }
+    return isTemplateRecord(entry) ? entry : createTemplate(entry, context);
   }
+
+  function resolveKeyword(template: Template, stored: Template | undefined): Template {
+    if (!template.keyword || template.keyword === stored?.keyword) {
+      return template;
+    }
+    const keyword = findUnusedKeyword(template.keyword, usedKeywords);
+    usedKeywords.add(normalizeKeyword(keyword));
+    // The smallest increase wins over the exported record, and loses to any later edit of it.
+    return keyword === template.keyword
+      ? template
+      : {...template, keyword, updatedAt: template.updatedAt + 1};
+  }
+
+  function importEntry(entry: TemplateFileEntry): ImportOutcome {
+    const {title} = entry;
+    const stored = isTemplateRecord(entry) ? templatesById.get(entry.id) : undefined;
+    const record =
+      stored && isTemplateRecord(entry)
+        ? restoreRecord(stored, entry, context)
+        : createRecord(entry);
+    if (!record) {
+      return {title, isImported: false, notes: ['You already have this template.']};
+    }
+    const problems = getTemplateProblems(record, new Set());
+    if (problems.length > 0) {
+      return {title, isImported: false, notes: problems};
+    }
+    const template = resolveKeyword({...record, deleted: false}, stored);
+    templates.push(template);
+    templatesById.set(template.id, template);
+    return {title, isImported: true, notes: getImportNotes(record, template)};
+  }
+
+  const outcomes = entries.map(importEntry);
   return {templates, outcomes};
 }

@@ -10,7 +10,7 @@ import {
   type SendEnvelope,
 } from '@keychime/protocol';
 import {configSchema, startDaemon} from '../..';
-import {addCleanup, createTemporaryDirectory} from './testResources';
+import {trackResource, createTestDirectory} from './testResources';
 
 export const MINUTE_MS = 60_000;
 export const START_TIME = Date.parse('2027-01-11T10:00Z');
@@ -42,7 +42,7 @@ export function createMockEffects() {
 
 /** Starts the real daemon on loopback with a manual clock. It stops when the test ends. */
 export async function startTestDesktop(options: TestDesktopOptions = {}) {
-  const homeDirectory = createTemporaryDirectory();
+  const homeDirectory = createTestDirectory();
   const {dataDirectory = path.join(homeDirectory, 'data')} = options;
   const notePath = path.join(homeDirectory, 'Keychime.md');
   const clock = {now: START_TIME};
@@ -57,7 +57,7 @@ export async function startTestDesktop(options: TestDesktopOptions = {}) {
   const startInstance = () =>
     startDaemon({dataDirectory, config, effects, getNow: () => clock.now, logMessage: () => {}});
   let daemon = await startInstance();
-  addCleanup(() => daemon.close());
+  trackResource({close: () => daemon.close()});
 
   const getAddress = () => `127.0.0.1:${daemon.port}`;
   const sentEnvelopes: Uint8Array[] = [];

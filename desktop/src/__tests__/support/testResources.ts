@@ -1,21 +1,10 @@
-import {mkdtempSync, realpathSync, rmSync} from 'node:fs';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
+import {realpathSync} from 'node:fs';
+import {createTemporaryDirectory} from '../../../../test/backend/createTemporaryDirectory';
+import {trackResources} from '../../../../test/backend/trackResources';
 
-const cleanups: (() => unknown)[] = [];
+export const trackResource = trackResources();
 
-afterEach(async () => {
-  for (const runCleanup of cleanups.splice(0).reverse()) {
-    await runCleanup();
-  }
-});
-
-export function addCleanup(cleanup: () => unknown): void {
-  cleanups.push(cleanup);
-}
-
-export function createTemporaryDirectory(): string {
-  const directory = realpathSync(mkdtempSync(path.join(tmpdir(), 'keychime-daemon-')));
-  addCleanup(() => rmSync(directory, {recursive: true, force: true}));
-  return directory;
+/** Returns the real path of a directory that is deleted after the current test. */
+export function createTestDirectory(): string {
+  return realpathSync(trackResource(createTemporaryDirectory()).directory);
 }
