@@ -1,1 +1,19 @@
-export const agenda = {} as const;
+export const agenda = {
+  title: 'Agenda',
+  chooseDate: 'Choose a date',
+  days: 'Days',
+  eventCount_one: '{{count}} event',
+  eventCount_other: '{{count}} events',
+  until: 'until {{time}}',
+  untilNextDay: 'until {{time}} next day',
+  since: 'since {{time}}',
+  status: {declined: 'Declined', cancelled: 'Cancelled'},
+  empty: {title: 'Nothing planned', message: 'Your chosen calendars have no events on {{date}}.'},
+  readFailed: 'The calendar did not answer. Your events are not affected.',
+  print: 'Print',
+  printFailed: 'Could not print. Try again, or save a PDF.',
+  savePdf: 'Save PDF',
+  saved: 'PDF saved',
+  saveFailed: 'Could not save the PDF. Try another location.',
+  fileName: 'Agenda {{date}}.pdf',
+} as const;

@@ -1,0 +1,2 @@
+export {applyQueuedPauses, pauseAlarmsForPeriod, selectEventsOfAlarms} from './pauseAlarms';
+export {usePauseMenuItems} from './usePauseMenuItems';

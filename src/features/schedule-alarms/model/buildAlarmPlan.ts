@@ -1,0 +1,43 @@
+import {MAX_PENDING_ALARM_COUNT, selectSchedule} from '../../../entities/alarm';
+import {
+  formatEventTitle,
+  formatShortDate,
+  getUpcomingEvents,
+  selectEvents,
+} from '../../../entities/calendar';
+import {selectSettings} from '../../../entities/settings';
+import {getAppearance} from '../../../shared/config';
+import {formatTime, toLocalDate} from '../../../shared/lib';
+import type {AlarmPlan, RegionalSettings} from '../../../shared/services';
+import {buildAlarmGroups, buildTestGroup} from '../lib/buildAlarmGroups';
+import {buildCountdowns} from '../lib/buildCountdowns';
+
+export function buildAlarmPlan(
+  state: RootState,
+  now: number,
+  regionalSettings: RegionalSettings,
+): AlarmPlan {
+  const {timeZone, locale} = regionalSettings;
+  const {alarms, testAlarmAt} = selectSchedule(state);
+  const {rampSeconds, themeName} = selectSettings(state);
+  const events = selectEvents(state);
+  const upcomingEvents = getUpcomingEvents(events, now).slice(0, MAX_PENDING_ALARM_COUNT);
+
+  return {
+    version: 1,
+    groups: [
+      ...buildAlarmGroups(alarms, events, regionalSettings),
+      ...(testAlarmAt === null ? [] : [buildTestGroup(testAlarmAt)]),
+    ],
+    countdowns: buildCountdowns(upcomingEvents, regionalSettings),
+    upcomingEvents: upcomingEvents.map(({title, startAt, endAt}) => ({
+      title: formatEventTitle(title),
+      // Native code can show the plan days later, when "Today" would be wrong.
+      dayLabel: formatShortDate(toLocalDate(startAt, timeZone), locale),
+      timeLabel: formatTime(startAt, regionalSettings),
+      endAt,
+    })),
+    rampSeconds,
+    appearance: getAppearance(themeName),
+  };
+}
