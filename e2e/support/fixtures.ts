@@ -8,7 +8,12 @@ import {startDevHosts, type DesktopControls, type DevHosts} from '../../dev/serv
 import {PhoneApp} from './PhoneApp';
 
 /** Console output that comes from the browser or from a library's web build, never from a phone. */
-const BROWSER_ONLY_MESSAGES = [/^Failed to load resource/];
+const BROWSER_ONLY_MESSAGES = [
+  // Chromium logs each HTTP error status.
+  /^Failed to load resource/,
+  // react-native-web, for the animations of Paper.
+  /^Animated: `useNativeDriver` is not supported/,
+];
 
 type Fixtures = {
   /** Set with `test.use` to start a desktop daemon for each test. */

@@ -1,7 +1,6 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
-import {useReducedMotion} from 'react-native-reanimated';
 import {selectSettings} from '../../entities/settings';
 import {AboutScreen} from '../../pages/about';
 import {AgendaScreen} from '../../pages/agenda';
@@ -28,7 +27,7 @@ import {TemplateEditorScreen} from '../../pages/template-editor';
 import {ThemeScreen} from '../../pages/theme';
 import {isDarkColor} from '../../shared/config';
 import {useAppSelector} from '../../shared/lib';
-import type {RootStackParamList} from '../../shared/navigation';
+import {useStackScreenOptions, type RootStackParamList} from '../../shared/navigation';
 import {useColors} from '../../shared/ui';
 import {ScreenOverlays} from './ScreenOverlays';
 import {TabNavigator} from './TabNavigator';
@@ -37,7 +36,7 @@ const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function RootNavigator() {
   const {background} = useColors();
-  const isMotionReduced = useReducedMotion();
+  const screenOptions = useStackScreenOptions();
   const isOnboardingComplete = useAppSelector(state => selectSettings(state).isOnboardingComplete);
   const theme = useMemo(
     () => ({
@@ -51,7 +50,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator
-        screenOptions={{headerShown: false, animation: isMotionReduced ? 'none' : 'default'}}
+        screenOptions={screenOptions}
         screenLayout={({children}) => <ScreenOverlays>{children}</ScreenOverlays>}>
         {isOnboardingComplete ? (
           <>
@@ -88,7 +87,11 @@ export function RootNavigator() {
             <Stack.Screen name="About" component={AboutScreen} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen
+            name="Onboarding"
+            component={OnboardingScreen}
+            getId={({params}) => String(params?.stepIndex)}
+          />
         )}
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,13 +1,15 @@
 export {getSourceValue, isNumberText, SOURCES_BY_TYPE} from './model/blankSources';
 export {moveFavorite, setFavorite} from './model/editFavorites';
 export {addTemplates, deleteTemplate, editTemplate, restoreTemplate} from './model/editTemplates';
+export {findValueIssue} from './model/findValueIssue';
 export {DATE_STYLES, formatBlankDate, isValidDateFormat} from './model/formatBlankDate';
 export {renderTemplate, type BlankValues} from './model/renderTemplate';
 export {createTemplateSearch} from './model/searchTemplates';
 export * from './model/templateSelectors';
 export {templatesReducer} from './model/templateSlice';
 export * from './model/templateStorage';
-export {getBlankLabel} from './ui/blankPresentation';
+export {getBlankIcon, getBlankLabel} from './ui/blankPresentation';
 export {BlankRow} from './ui/BlankRow';
+export {CurrencyFields} from './ui/CurrencyFields';
 export {HighlightedTokens} from './ui/HighlightedTokens';
 export {TemplateSummary} from './ui/TemplateSummary';

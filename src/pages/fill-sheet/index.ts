@@ -1,1 +1,1 @@
-export const FillSheetScreen = () => null;
+export {FillSheetScreen} from './ui/FillSheetScreen';

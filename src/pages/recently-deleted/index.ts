@@ -1,1 +1,1 @@
-export const RecentlyDeletedScreen = () => null;
+export {RecentlyDeletedScreen} from './ui/RecentlyDeletedScreen';

@@ -1,1 +1,1 @@
-export const StarterTemplatesScreen = () => null;
+export {StarterTemplatesScreen} from './ui/StarterTemplatesScreen';

@@ -1,1 +1,1 @@
-export const TemplateEditorScreen = () => null;
+export {TemplateEditorScreen} from './ui/TemplateEditorScreen';

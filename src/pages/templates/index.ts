@@ -1,1 +1,1 @@
-export const TemplatesScreen = () => null;
+export {TemplatesScreen} from './ui/TemplatesScreen';

@@ -1,5 +1,6 @@
 export * from './createId';
 export * from './createStoredSlice';
+export * from './decimalText';
 export * from './foldText';
 export * from './logError';
 export * from './regionalFormat';

@@ -1,8 +1,10 @@
 import {useNavigation, type NavigatorScreenParams} from '@react-navigation/native';
 import type {
+  NativeStackNavigationOptions,
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import {useReducedMotion} from 'react-native-reanimated';
 import type {ShareType} from '@keychime/protocol';
 import type {IncomingFile, SharedContent} from '../services';
 
@@ -14,7 +16,7 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  Onboarding: undefined;
+  Onboarding: {stepIndex: number} | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   /** Without `templateId` it creates a template, prepared for `shareType` if that is present. */
@@ -61,3 +63,9 @@ export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScre
 export function useAppNavigation() {
   return useNavigation<NativeStackNavigationProp<RootStackParamList>>();
 }
+
+export function useStackScreenOptions(): NativeStackNavigationOptions {
+  return {headerShown: false, animation: useReducedMotion() ? 'none' : 'default'};
+}
+
+export {useConfirmedExit} from './useConfirmedExit';

@@ -1,8 +1,11 @@
 import {createContext, useContext, useState, type ComponentType} from 'react';
-import {TextInput, type TextInputProps} from 'react-native';
+import {Platform, TextInput, type TextInputProps} from 'react-native';
 import {isDarkColor} from '../../config';
 import {useColors} from '../theme/themeContext';
 import {Field, useFieldStyles, type FieldProps} from './Field';
+
+/** The numeric keypad of iOS has no minus sign. */
+export const SIGNED_NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 /** A bottom sheet supplies its own input, which moves the sheet above the keyboard. */
 export const TextInputContext = createContext<ComponentType<TextInputProps>>(TextInput);
@@ -38,9 +41,15 @@ export function useFramedInputProps(props: TextInputProps, isInvalid: boolean): 
   };
 }
 
-export function TextField({label, hint, error, ...props}: FieldProps & TextInputProps) {
+type Props = FieldProps &
+  TextInputProps & {
+    /** Marks the frame when the error is shown elsewhere. */
+    isInvalid?: boolean;
+  };
+
+export function TextField({label, hint, error, isInvalid = Boolean(error), ...props}: Props) {
   const Input = useContext(TextInputContext);
-  const inputProps = useFramedInputProps(props, Boolean(error));
+  const inputProps = useFramedInputProps(props, isInvalid);
   return (
     <Field label={label} hint={hint} error={error}>
       <Input aria-label={label} {...inputProps} />

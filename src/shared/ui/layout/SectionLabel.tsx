@@ -2,9 +2,19 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../config';
 import {Text} from '../Text';
 
-export function SectionLabel({children}: {children: string}) {
+type Props = {
+  /** True directly below the header, which has its own spacing. */
+  isFirst?: boolean;
+  children: string;
+};
+
+export function SectionLabel({isFirst, children}: Props) {
   return (
-    <Text role="heading" variant="sectionLabel" color="textSecondary" style={styles.label}>
+    <Text
+      role="heading"
+      variant="sectionLabel"
+      color="textSecondary"
+      style={[styles.label, isFirst && styles.firstLabel]}>
       {children}
     </Text>
   );
@@ -12,4 +22,5 @@ export function SectionLabel({children}: {children: string}) {
 
 const styles = StyleSheet.create({
   label: {paddingTop: spacing.gutter, paddingBottom: spacing.sm},
+  firstLabel: {paddingTop: spacing.sm},
 });
