@@ -1,1 +1,1 @@
-export const OnboardingScreen = () => null;
+export {OnboardingScreen} from './ui/OnboardingScreen';

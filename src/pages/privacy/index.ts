@@ -1,1 +1,1 @@
-export const PrivacyScreen = () => null;
+export {PrivacyScreen} from './ui/PrivacyScreen';

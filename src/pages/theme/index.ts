@@ -1,1 +1,1 @@
-export const ThemeScreen = () => null;
+export {ThemeScreen} from './ui/ThemeScreen';

@@ -1,0 +1,48 @@
+import {captureMainScreen, captureScreen} from '../support/captureScreen';
+import {expect, test} from '../support/fixtures';
+
+test('onboarding', async ({app}) => {
+  await app.launchFreshInstall();
+  await captureMainScreen(app, 'onboarding-name');
+  for (const stepName of ['calendar', 'calendar-choice', 'alarms', 'keyboard']) {
+    await app.pressButton('Continue');
+    await captureScreen(app, `onboarding-${stepName}`);
+  }
+  await app.pressButton('Turn on the keyboard');
+  await captureScreen(app, 'onboarding-keyboard-enabled');
+});
+
+test('settings', async ({app}) => {
+  await app.launchWithSampleData();
+  await app.openTab('Settings');
+  await captureMainScreen(app, 'settings-list');
+
+  await app.pressButton(/^Name/);
+  await captureScreen(app, 'settings-name');
+  await app.pressButton('Cancel');
+
+  for (const title of ['Theme', 'Privacy', 'About']) {
+    await app.pressButton(new RegExp(`^${title}`));
+    await captureScreen(app, `${title.toLowerCase()}-default`);
+    await app.pressButton('Back');
+  }
+});
+
+test.describe('storage faults', () => {
+  test.use({expectedConsoleError: /fake storage/});
+
+  test('damaged and unreadable storage', async ({app}) => {
+    await app.launchWithSampleData();
+    await app.page.evaluate(() =>
+      window.preview.services.storage.setMany({'template/damaged': '{'}),
+    );
+    await app.page.reload();
+    await expect(app.getText('could not be read')).toBeVisible();
+    await captureScreen(app, 'templates-damaged');
+
+    await app.page.evaluate(() => window.preview.services.storageCondition.setValue('unreadable'));
+    await app.page.reload();
+    await expect(app.getButton('Try again')).toBeVisible();
+    await captureScreen(app, 'startup-failed');
+  });
+});

@@ -1,0 +1,60 @@
+import {useMemo} from 'react';
+import {StyleSheet, useColorScheme, View} from 'react-native';
+import {getAppearance, sizes, spacing, type ThemeName} from '../../../shared/config';
+import {t} from '../../../shared/i18n';
+import {Icon, SpringPressable, Text, ThemeContext, useColors} from '../../../shared/ui';
+
+const SWATCH_COLORS = ['foreground', 'textSecondary', 'outline', 'surfaceVariant'] as const;
+
+type Props = {themeName: ThemeName; isSelected: boolean; onPress(): void};
+
+/** A radio button drawn in the colours of the theme that it selects. */
+export function ThemeTile({themeName, isSelected, onPress}: Props) {
+  const appColors = useColors();
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const colors = useMemo(() => getAppearance(themeName)[scheme], [scheme, themeName]);
+  const borderColor = isSelected ? appColors.foreground : appColors.surfaceVariant;
+
+  return (
+    <ThemeContext value={colors}>
+      <SpringPressable
+        role="radio"
+        aria-checked={isSelected}
+        onPress={onPress}
+        style={[
+          styles.tile,
+          themeName === 'automatic' && styles.fullWidth,
+          {borderColor, backgroundColor: colors.background},
+        ]}>
+        <View style={styles.titleLine}>
+          <Text variant="rowTitle">{t(`settings.theme.names.${themeName}`)}</Text>
+          <Icon
+            name={isSelected ? 'checkbox-on' : 'checkbox'}
+            color={isSelected ? 'foreground' : 'outline'}
+          />
+        </View>
+        <View style={styles.swatches}>
+          {SWATCH_COLORS.map(name => (
+            <View key={name} style={[styles.swatch, {backgroundColor: colors[name]}]} />
+          ))}
+        </View>
+      </SpringPressable>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minWidth: '46%',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingBottom: spacing.lg,
+    borderRadius: sizes.radius,
+    borderWidth: sizes.border,
+  },
+  fullWidth: {width: '100%'},
+  titleLine: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  swatches: {flexDirection: 'row', gap: spacing.xs},
+  swatch: {width: spacing.lg, height: spacing.lg},
+});
