@@ -1,7 +1,7 @@
 import path from 'node:path';
 import {MAX_RECENT_PASSES, passSummarySchema, type PassSummary} from '@keychime/protocol';
 import {z} from 'zod';
-import {openPrivateDatabase, type Database} from '../search/lib/openPrivateDatabase';
+import {openPrivateDatabase, type Database} from '../lib/openPrivateDatabase';
 import type {ParsedPass} from './parsePasses';
 
 const SCHEMA_VERSION = 1;

@@ -11,6 +11,8 @@ const PREFERRED_FIELD_PATTERNS = [
   /\brow\b/i,
   /\bseat/i,
 ];
+/** An unassigned gate or seat is printed as dots or dashes. */
+const ASSIGNED_VALUE_PATTERN = /[\p{L}\p{N}]/u;
 const STATION_CODE_PATTERN = /^[A-Z]{3,4}$/;
 const DIRECTION_LABEL_PATTERN = /^(|from|origin|d[eé]part\w*|von|ab|de|desde|da|van)[:.]?$/i;
 const TRANSIT_TYPES = new Map<string, PassSummary['transitType']>([
@@ -49,7 +51,9 @@ function isDateField(field: PassField): boolean {
   return field.dateStyle !== '' || field.timeStyle !== '';
 }
 
-function describeDate({semantics, relevantDate, relevantDates}: PassJson, fields: PassField[]) {
+/** Only the instant is kept: issuers often state it with their own UTC offset, not the venue's. */
+function getRelevantAt(pass: PassJson, fields: PassField[]): number | null {
+  const {semantics, relevantDate, relevantDates} = pass;
   const isoDate = [
     semantics.currentDepartureDate,
     semantics.originalDepartureDate,
@@ -58,16 +62,8 @@ function describeDate({semantics, relevantDate, relevantDates}: PassJson, fields
     relevantDate,
     ...relevantDates.map(({date, startDate}) => date || startDate),
     ...fields.filter(isDateField).map(field => field.value),
-  ].find(text => /^\d{4}-\d\d-\d\dT/.test(text) && !Number.isNaN(Date.parse(text)));
-  if (isoDate === undefined) {
-    return {relevantAt: null, utcOffsetMinutes: null};
-  }
-  const [, sign, hours, minutes] = /([+-])(\d\d):?(\d\d)$/.exec(isoDate) ?? [];
-  const offsetMinutes = Number(hours) * 60 + Number(minutes);
-  return {
-    relevantAt: Date.parse(isoDate),
-    utcOffsetMinutes: sign ? Number(`${sign}${offsetMinutes}`) : null,
-  };
+  ].find(text => /^\d{4}-\d\d-\d\d[T ]/.test(text) && !Number.isNaN(Date.parse(text)));
+  return isoDate === undefined ? null : Date.parse(isoDate);
 }
 
 function selectFields({semantics}: PassJson, fields: PassField[]): PassSummary['fields'] {
@@ -77,7 +73,7 @@ function selectFields({semantics}: PassJson, fields: PassField[]): PassSummary['
     {key: 'seat', label: 'Seat', value: seat.seatNumber},
   ]);
   const candidates = [...fields.filter(field => !isDateField(field)), ...seatFields].filter(
-    ({label, value}) => label && value,
+    ({label, value}) => label && ASSIGNED_VALUE_PATTERN.test(value),
   );
   const preferredFields = PREFERRED_FIELD_PATTERNS.flatMap(
     pattern =>
@@ -111,7 +107,7 @@ export function describePass(pass: PassJson): PassDescription {
     organizationName: formatText(pass.organizationName),
     route: null,
     fields: selectFields(pass, fields),
-    ...describeDate(pass, [...style.primaryFields, ...fields]),
+    relevantAt: getRelevantAt(pass, [...style.primaryFields, ...fields]),
     ...(isBoardingPass && firstField && secondField && describeRoute(firstField, secondField)),
   };
 }

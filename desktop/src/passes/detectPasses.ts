@@ -1,5 +1,5 @@
 import type {PassSummary} from '@keychime/protocol';
-import {getErrorMessage} from '../search/lib/getErrorMessage';
+import {getErrorMessage} from '../errors';
 import {parsePasses, type ParsedPass} from './parsePasses';
 import type {MailSourceState, PassStore} from './PassStore';
 

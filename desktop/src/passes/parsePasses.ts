@@ -1,7 +1,7 @@
 import {hash} from 'node:crypto';
 import type {PassSummary} from '@keychime/protocol';
-import {computeHash} from '../search/lib/computeHash';
-import {unzipEntries} from '../search/lib/unzipEntries';
+import {computeHash} from '../lib/computeHash';
+import {unzipEntries} from '../lib/unzipEntries';
 import {describePass} from './describePass';
 import {readPassJson} from './readPassJson';
 

@@ -1,7 +1,7 @@
 import JSON5 from 'json5';
 import {z} from 'zod';
-import {decodeText} from '../search/lib/decodeText';
-import {unzipEntries} from '../search/lib/unzipEntries';
+import {decodeText} from '../lib/decodeText';
+import {unzipEntries} from '../lib/unzipEntries';
 import {passJsonSchema, type PassJson} from './passJsonSchema';
 
 const MAX_TEXT_BYTES = 1024 * 1024;

@@ -10,7 +10,7 @@ import {IndexWriter} from './database/IndexWriter';
 import {openIndexDatabase} from './database/openIndexDatabase';
 import type {IndexerEvent, IndexProgress, SkippedFile} from './indexer/messages';
 import {IndexerProcess} from './IndexerProcess';
-import type {Database} from './lib/openPrivateDatabase';
+import type {Database} from '../lib/openPrivateDatabase';
 import {readFileRange} from './readers/readFileBytes';
 import {deleteExportedMessages, getResultFile, resolveOpenPath} from './resultFiles';
 import {ResultNotFoundError} from './ResultNotFoundError';

@@ -1,8 +1,8 @@
 import {lstatSync, realpathSync, type Stats} from 'node:fs';
 import path from 'node:path';
-import {z} from 'zod';
+import {hasErrorCode} from '../errors';
 
-const missingFileErrorSchema = z.object({code: z.enum(['ENOENT', 'ENOTDIR', 'ELOOP'])});
+const MISSING_FILE_CODES = ['ENOENT', 'ENOTDIR', 'ELOOP'];
 
 /**
  * Returns null unless `relativePath` is a regular file that is reached from `sourceDirectory`
@@ -15,7 +15,7 @@ export function statSourceFile(sourceDirectory: string, relativePath: string): S
     const isDirectPath = realpathSync.native(filePath).normalize() === filePath.normalize();
     return stats.isFile() && isDirectPath ? stats : null;
   } catch (error) {
-    if (missingFileErrorSchema.safeParse(error).success) {
+    if (MISSING_FILE_CODES.some(code => hasErrorCode(error, code))) {
       return null;
     }
     throw error;

@@ -17,8 +17,6 @@ export const passSummarySchema = z.object({
   route: z.object({origin: z.string(), destination: z.string()}).nullable(),
   /** When the pass is needed (boarding, departure or event start), in epoch milliseconds. */
   relevantAt: z.int().nullable(),
-  /** The UTC offset in which the pass states `relevantAt`; null to use the phone's time zone. */
-  utcOffsetMinutes: z.int().nullable(),
   /** The most useful display fields, such as gate and seat. */
   fields: z.array(z.object({label: z.string(), value: z.string()})).max(3),
   /** When the desktop found this version of the pass, in epoch milliseconds. */

@@ -10,10 +10,10 @@ import {
 } from '@keychime/protocol';
 import {z} from 'zod';
 import type {SkippedFile} from '../indexer/messages';
-import type {Database} from '../lib/openPrivateDatabase';
+import type {Database} from '../../lib/openPrivateDatabase';
 import {ResultNotFoundError} from '../ResultNotFoundError';
 import {createSnippet, findHighlights} from '../text/highlightMatches';
-import {buildMatchExpression, parseQuery, type Phrase} from '../text/parseQuery';
+import {buildHighlightPattern, buildMatchExpression, parseQuery} from '../text/parseQuery';
 import {sliceText} from '../text/sliceText';
 
 const MAX_DETAIL_TEXT_LENGTH = 100_000;
@@ -64,15 +64,15 @@ const headingSchema = z.object({
 export type IndexCounts = z.infer<typeof countsSchema>;
 export type ResultLocation = Omit<z.infer<typeof resultRowSchema>, 'properties' | 'text'>;
 
-function createResult(row: z.infer<typeof matchRowSchema>, phrases: Phrase[]): SearchResult {
+function createResult(row: z.infer<typeof matchRowSchema>, pattern: RegExp): SearchResult {
   const heading = headingSchema.parse(JSON.parse(row.properties));
-  const snippet = createSnippet([row.text, row.metadata], phrases);
+  const snippet = createSnippet([row.text, row.metadata], pattern);
   return {
     id: row.resultId,
     ...heading,
-    titleHighlights: findHighlights(heading.title, phrases),
+    titleHighlights: findHighlights(heading.title, pattern),
     snippet,
-    snippetHighlights: findHighlights(snippet, phrases),
+    snippetHighlights: findHighlights(snippet, pattern),
   };
 }
 
@@ -88,8 +88,9 @@ export class IndexReader {
       .prepare(SEARCH_SQL)
       .all(buildMatchExpression(phrases, kind), cursor ?? Number.MAX_SAFE_INTEGER);
     const pageRows = rows.slice(0, SEARCH_PAGE_SIZE).map(row => matchRowSchema.parse(row));
+    const pattern = buildHighlightPattern(phrases);
     return {
-      results: pageRows.map(row => createResult(row, phrases)),
+      results: pageRows.map(row => createResult(row, pattern)),
       nextCursor: rows.length > SEARCH_PAGE_SIZE ? String(pageRows.at(-1)?.id) : null,
     };
   }

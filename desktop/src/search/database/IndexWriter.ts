@@ -1,11 +1,20 @@
 import {z} from 'zod';
-import type {Database} from '../lib/openPrivateDatabase';
+import type {Database} from '../../lib/openPrivateDatabase';
 import type {IndexItem} from '../readers/types';
 import type {Source} from '../sources';
 import {serializeItem} from './serializeItem';
 
 /** `items.id` is the item's date in seconds times this, plus a counter. It stays below 2^53. */
 const IDS_PER_SECOND = 2 ** 20;
+
+/** Buffers that hold a whole transaction, and less eager merging, avoid rewriting the same pages. */
+const BULK_WRITE_SETTINGS = `
+  PRAGMA cache_size = -32000;
+  PRAGMA wal_autocheckpoint = 10000;
+  PRAGMA journal_size_limit = 64000000;
+  INSERT INTO item_terms (item_terms, rank) VALUES ('hashsize', 16000000);
+  INSERT INTO item_terms (item_terms, rank) VALUES ('automerge', 8);
+`;
 
 const idRowSchema = z.object({id: z.number()});
 const optionalIdRowSchema = idRowSchema.optional();
@@ -37,6 +46,7 @@ export class IndexWriter {
   private pendingTerms: {itemId: number; terms: string; kind: string}[] = [];
 
   constructor(private readonly database: Database) {
+    database.exec(BULK_WRITE_SETTINGS);
     this.statements = prepareStatements(database);
   }
 

@@ -1,7 +1,7 @@
 import {readdirSync, rmSync} from 'node:fs';
 import path from 'node:path';
-import {z} from 'zod';
-import {openPrivateDatabase, type Database} from '../lib/openPrivateDatabase';
+import {hasErrorCode} from '../../errors';
+import {openPrivateDatabase, type Database} from '../../lib/openPrivateDatabase';
 
 /** Increment after a change to the schema, a reader or `foldText`; the index is then rebuilt. */
 const INDEX_VERSION = 1;
@@ -40,14 +40,12 @@ const SCHEMA = `
   CREATE INDEX IF NOT EXISTS items_by_file ON items (file_id, fingerprint);
   CREATE INDEX IF NOT EXISTS items_by_result ON items (result_id, id);
   CREATE VIRTUAL TABLE IF NOT EXISTS item_terms USING fts5 (
-    text, kind, content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2'
+    text, kind, content = '', contentless_delete = 1, tokenize = 'ascii', prefix = '1 2 3'
   );
   CREATE TRIGGER IF NOT EXISTS delete_item_terms AFTER DELETE ON items BEGIN
     DELETE FROM item_terms WHERE rowid = old.id;
   END;
 `;
-
-const corruptionErrorSchema = z.object({code: z.enum(['SQLITE_CORRUPT', 'SQLITE_NOTADB'])});
 
 function deleteIndexFiles(dataDirectory: string, shouldDelete: (fileName: string) => boolean) {
   readdirSync(dataDirectory)
@@ -72,7 +70,7 @@ export function openIndexDatabase(dataDirectory: string): Database {
   try {
     return openCurrentVersion(dataDirectory);
   } catch (error) {
-    if (!corruptionErrorSchema.safeParse(error).success) {
+    if (!hasErrorCode(error, 'SQLITE_CORRUPT') && !hasErrorCode(error, 'SQLITE_NOTADB')) {
       throw error;
     }
     deleteIndexFiles(dataDirectory, () => true);

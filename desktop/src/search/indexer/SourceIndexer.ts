@@ -1,5 +1,5 @@
 import {opendirSync, type Stats} from 'node:fs';
-import {getErrorMessage} from '../lib/getErrorMessage';
+import {getErrorMessage} from '../../errors';
 import {getFileSignature, indexFile, reportSkippedFile, type IndexContext} from './indexFile';
 import {watchSource} from './watchSource';
 
@@ -46,9 +46,12 @@ export class SourceIndexer {
   private enqueueScan(files: Map<string, Stats>): void {
     const {sourceId, writer, progress} = this.context;
     const signatures = writer.getFileSignatures(sourceId);
+    // A first scan makes recent files searchable first. A later scan keeps the order of arrival,
+    // which becomes the order of the pass list.
+    const sortDirection = signatures.size === 0 ? 1 : -1;
     const modifiedPaths = [...files]
       .filter(([relativePath, stats]) => signatures.get(relativePath) !== getFileSignature(stats))
-      .sort(([, left], [, right]) => left.mtimeMs - right.mtimeMs)
+      .sort(([, left], [, right]) => sortDirection * (left.mtimeMs - right.mtimeMs))
       .map(([relativePath]) => relativePath);
     const deletedPaths = [...signatures.keys()].filter(
       relativePath => !files.has(relativePath) && !this.errorPaths.has(relativePath),

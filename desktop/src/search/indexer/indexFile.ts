@@ -3,7 +3,7 @@ import path from 'node:path';
 import {SqliteError} from 'libsql';
 import {detectPasses, type PassStore} from '../../passes';
 import type {IndexWriter} from '../database/IndexWriter';
-import {getErrorMessage} from '../lib/getErrorMessage';
+import {getErrorMessage} from '../../errors';
 import {SOURCE_FORMATS} from '../readers';
 import type {SourceFile, SourceRecord} from '../readers/types';
 import type {Source} from '../sources';

@@ -2,7 +2,7 @@ import {existsSync, realpathSync, type Stats} from 'node:fs';
 import path from 'node:path';
 import {watch} from 'chokidar';
 import {z} from 'zod';
-import {getErrorMessage} from '../lib/getErrorMessage';
+import {getErrorMessage} from '../../errors';
 import {SOURCE_FORMATS} from '../readers';
 import type {Source} from '../sources';
 import {isHiddenPath} from './isHiddenPath';

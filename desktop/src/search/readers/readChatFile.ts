@@ -1,9 +1,9 @@
 import path from 'node:path';
 import {parseString as parseWhatsAppText} from 'whatsapp-chat-parser';
 import {z} from 'zod';
-import {computeHash} from '../lib/computeHash';
-import {decodeText} from '../lib/decodeText';
-import {unzipEntries} from '../lib/unzipEntries';
+import {computeHash} from '../../lib/computeHash';
+import {decodeText} from '../../lib/decodeText';
+import {unzipEntries} from '../../lib/unzipEntries';
 import {MAX_PARSED_BYTES, readFileBytes} from './readFileBytes';
 import type {IndexItem, SourceFile, SourceRecord} from './types';
 

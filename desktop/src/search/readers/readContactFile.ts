@@ -1,13 +1,13 @@
 import {decode as decodeQuotedPrintable} from 'libqp';
 import VCard from 'vcf';
-import {computeHash} from '../lib/computeHash';
-import {decodeText} from '../lib/decodeText';
+import {computeHash} from '../../lib/computeHash';
+import {decodeText} from '../../lib/decodeText';
 import {readFileBytes} from './readFileBytes';
 import type {IndexItem, SourceFile, SourceRecord} from './types';
 
 const CARD_START_PATTERN = /^(?=BEGIN:VCARD)/im;
 /** A vCard 2.1 quoted-printable value continues on the next line after a trailing `=`. */
-const WRAPPED_VALUE_PATTERN = /^[^:\r\n]*QUOTED-PRINTABLE(?:.*=\r\n(?!END:VCARD))+/gim;
+const WRAPPED_VALUE_PATTERN = /^[^:\r\n]*QUOTED-PRINTABLE(?:.*= *\r\n(?!END:VCARD))+/gim;
 const FIELD_LABELS = ['fax', 'cell', 'home', 'work', 'main', 'pager'];
 
 type CardField = {label: string; components: string[]};
@@ -16,7 +16,7 @@ type CardField = {label: string; components: string[]};
 function normalizeLines(cardText: string): string {
   return cardText
     .replace(/\r*\n|\r/g, '\r\n')
-    .replace(WRAPPED_VALUE_PATTERN, lines => lines.replaceAll('=\r\n', ''));
+    .replace(WRAPPED_VALUE_PATTERN, lines => lines.replace(/= *\r\n/g, ''));
 }
 
 function unescapeComponent(component: string): string {

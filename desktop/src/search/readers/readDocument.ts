@@ -1,7 +1,7 @@
 import path from 'node:path';
 import {lookup as lookUpMimeType} from 'mime-types';
-import {computeHash} from '../lib/computeHash';
-import {decodeText} from '../lib/decodeText';
+import {computeHash} from '../../lib/computeHash';
+import {decodeText} from '../../lib/decodeText';
 import {MAX_TEXT_LENGTH, readFileRange} from './readFileBytes';
 import type {IndexItem, SourceFile, SourceRecord} from './types';
 
@@ -9,7 +9,12 @@ const TEXT_MIME_TYPE_PATTERN = /^text\/|^application\/(json|xml|toml|sql|x-sql|x
 /** Text formats that have no MIME type, or share their extension with a binary format. */
 const TEXT_EXTENSION_PATTERN = /\.(cs|go|kt|php|py|rb|rs|rst|swift|tsx?|org)$/i;
 const FRONT_MATTER_PATTERN = /^---\r?\n(\w+:.*?)\r?\n---(?:\r?\n|$)/s;
-const HEADING_PATTERN = /^# +(\S.*)/;
+const HEADING_PATTERN = /^#[^\S\r\n]+(\S.*)/;
+
+/** One stray NUL character does not make a text file binary. */
+function isBinary(content: string): boolean {
+  return content.indexOf('\0') !== content.lastIndexOf('\0');
+}
 
 function readText(file: SourceFile): string {
   return decodeText(readFileRange(file.path, 0, Math.min(file.size, MAX_TEXT_LENGTH)));
@@ -26,7 +31,7 @@ function createRecord(file: SourceFile, content: Omit<IndexItem, 'resultId'>): S
 /** A note's title is its opening Markdown heading, or else its file name. */
 export function readNoteFile(file: SourceFile): SourceRecord[] {
   const content = readText(file);
-  if (content.includes('\0')) {
+  if (isBinary(content)) {
     throw new Error('Not a text file: expected UTF-8, or UTF-16 with a byte order mark.');
   }
   const [frontMatterBlock = '', frontMatter = ''] = FRONT_MATTER_PATTERN.exec(content) ?? [];
@@ -48,7 +53,7 @@ export function readGenericFile(file: SourceFile): SourceRecord[] {
   const mimeType = lookUpMimeType(path.extname(title)) || 'application/octet-stream';
   const isTextFormat = TEXT_MIME_TYPE_PATTERN.test(mimeType) || TEXT_EXTENSION_PATTERN.test(title);
   const content = isTextFormat ? readText(file) : '';
-  const text = content.includes('\0') ? '' : content;
+  const text = isBinary(content) ? '' : content;
   return [
     createRecord(file, {
       properties: {

@@ -2,7 +2,7 @@ import {statSync} from 'node:fs';
 import path from 'node:path';
 import PostalMime, {type Address, type Attachment, type Email} from 'postal-mime';
 import {isPassAttachment} from '../../passes';
-import {computeHash} from '../lib/computeHash';
+import {computeHash} from '../../lib/computeHash';
 import {convertHtmlToText} from './convertHtmlToText';
 import {readFileBytes} from './readFileBytes';
 import {readRawMessages} from './readRawMessages';
@@ -52,6 +52,9 @@ function createMailItem(email: Email, date: number): IndexItem {
 }
 
 async function parseMessage(bytes: Buffer, file: SourceFile): Promise<RecordContent> {
+  if (!bytes.includes('\n')) {
+    throw new Error('Not a mail message: it has no LF or CRLF line ends.');
+  }
   const email = await PostalMime.parse(bytes);
   if (!email.from && !email.subject && !email.date && !email.to) {
     throw new Error('Not a mail message: it has no From, To, Subject or Date header.');

@@ -1,5 +1,5 @@
 import {createReadStream} from 'node:fs';
-import {computeHash} from '../lib/computeHash';
+import {computeHash} from '../../lib/computeHash';
 import {readFileBytes, readFileRange} from './readFileBytes';
 import {splitMbox, unescapeMboxMessage} from './splitMbox';
 import type {SourceFile} from './types';

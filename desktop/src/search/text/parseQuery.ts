@@ -1,8 +1,8 @@
 import type {SearchKind} from '@keychime/protocol';
-import {tokenizeText} from './foldText';
+import {TOKEN_CHARACTERS, tokenizeText} from './foldText';
 
 /** Tokens that must be adjacent. The last one matches as a prefix. */
-export type Phrase = string[];
+type Phrase = string[];
 
 /** Returns one phrase per word of `query`. Punctuation only separates tokens. */
 export function parseQuery(query: string): Phrase[] {
@@ -13,4 +13,15 @@ export function parseQuery(query: string): Phrase[] {
 export function buildMatchExpression(phrases: Phrase[], kind?: SearchKind): string {
   const terms = phrases.map(tokens => `text : "${tokens.join(' ')}" *`);
   return (kind ? [...terms, `kind : ${kind}`] : terms).join(' AND ');
+}
+
+/** Returns a pattern for the whole words of lower-case folded text that match one of `phrases`. */
+export function buildHighlightPattern(phrases: Phrase[]): RegExp {
+  const alternatives = phrases
+    .toSorted((left, right) => right.length - left.length)
+    .map(tokens => tokens.join(`[^${TOKEN_CHARACTERS}]+`));
+  return new RegExp(
+    `(?<![${TOKEN_CHARACTERS}])(?:${alternatives.join('|')})[${TOKEN_CHARACTERS}]*`,
+    'g',
+  );
 }
