@@ -1,2 +1,3 @@
+export * from './fileContent';
 export * from './templateFile';
 export * from './TemplateFileError';

@@ -6,11 +6,11 @@ import {
   type Template,
   type TemplateDraft,
 } from '../template';
+import {assertEntryCount, assertTemplateFileSize, decodeFileJson} from './fileContent';
 import {TemplateFileError} from './TemplateFileError';
 
 export const TEMPLATE_FILE_EXTENSION = '.keychime';
 export const TEMPLATE_FILE_MIME_TYPE = 'application/vnd.keychime+json';
-export const MAX_TEMPLATE_FILE_BYTES = 10_000_000;
 
 const FORMAT_NAME = 'keychime';
 const FORMAT_VERSION = 1;
@@ -27,6 +27,11 @@ export type TemplateFileContent = {
 
 const headerSchema = z.object({format: z.literal(FORMAT_NAME), version: z.int().positive()});
 const contentSchema = z.object({templates: z.array(z.unknown())});
+/** The bound keeps every later increment a safe integer. */
+const recordSchema = templateSchema.refine(
+  ({deleted, updatedAt, favoriteUpdatedAt, syncVersion, favOrder = 0}) =>
+    !deleted && Math.max(updatedAt, favoriteUpdatedAt, syncVersion, favOrder) < 2 ** 44,
+);
 const titleSchema = z.object({title: z.string()}).catch({title: ''});
 
 export function isTemplateRecord(entry: TemplateFileEntry): entry is Template {
@@ -41,27 +46,9 @@ export function encodeTemplateFile(entries: TemplateFileEntry[]): Uint8Array {
   );
 }
 
-export function assertTemplateFileSize(byteCount: number): void {
-  if (byteCount > MAX_TEMPLATE_FILE_BYTES) {
-    throw new TemplateFileError(
-      'fileTooLarge',
-      `The file has ${byteCount} bytes; the limit is ${MAX_TEMPLATE_FILE_BYTES} (10 MB).`,
-    );
-  }
-}
-
-/** Decodes UTF-8 and drops a byte order mark. */
-export function decodeFileText(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
-  } catch {
-    throw new TemplateFileError('invalidEncoding', 'The file is not valid UTF-8.');
-  }
-}
-
 function parseEntry(value: unknown): TemplateFileEntry | undefined {
   const hasId = typeof value === 'object' && value !== null && 'id' in value;
-  const entry = (hasId ? templateSchema : templateDraftSchema).safeParse(value).data;
+  const entry = (hasId ? recordSchema : templateDraftSchema).safeParse(value).data;
   return entry && validateTemplate(entry, NO_KEYWORDS).length === 0 ? entry : undefined;
 }
 
@@ -84,6 +71,7 @@ export function parseTemplateDocument(document: unknown): TemplateFileContent {
   if (!values) {
     throw new TemplateFileError('invalidSyntax', 'The "templates" property is not an array.');
   }
+  assertEntryCount(values.length);
 
   const content: TemplateFileContent = {templates: [], invalidEntries: []};
   values.forEach((value, index) => {
@@ -97,16 +85,8 @@ export function parseTemplateDocument(document: unknown): TemplateFileContent {
   return content;
 }
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch (error) {
-    throw new TemplateFileError('invalidSyntax', `The file is not valid JSON. ${error}`);
-  }
-}
-
 /** Reads a `.keychime` file. Throws `TemplateFileError` if the file as a whole is unreadable. */
 export function decodeTemplateFile(bytes: Uint8Array): TemplateFileContent {
   assertTemplateFileSize(bytes.length);
-  return parseTemplateDocument(parseJson(decodeFileText(bytes)));
+  return parseTemplateDocument(decodeFileJson(bytes));
 }

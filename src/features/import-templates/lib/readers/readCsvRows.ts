@@ -1,0 +1,41 @@
+import {TemplateFileError} from '@keychime/protocol';
+import Papa from 'papaparse';
+
+const DELIMITERS = [',', ';', '\t'];
+const SAMPLE_ROW_COUNT = 50;
+/** Excel's optional first line, without its line end so that line numbers are preserved. */
+const DELIMITER_DECLARATION = /^"?sep=(.)"?(?=\n)/;
+
+/** Rates how much the rows look like an abbreviation, a content and an optional label. */
+function scoreDelimiter(text: string, delimiter: string): number {
+  const {data, errors} = Papa.parse<string[]>(text, {delimiter, preview: SAMPLE_ROW_COUNT});
+  const plausibleRows = data.filter(([first = '', second]) => /^\S+$/.test(first.trim()) && second);
+  const completeRows = data.filter(row => row.length === 3);
+  return plausibleRows.length + completeRows.length - errors.length;
+}
+
+// Papa Parse compares only field counts, so it mistakes a keyword prefix `;` for the delimiter.
+function chooseDelimiter(text: string): string | undefined {
+  const scores = DELIMITERS.map(delimiter => scoreDelimiter(text, delimiter));
+  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+}
+
+export function readCsvRows(text: string): string[][] {
+  const table = text.replace(DELIMITER_DECLARATION, '');
+  const delimiter = DELIMITER_DECLARATION.exec(text)?.[1] ?? chooseDelimiter(table);
+  const {data, errors} = Papa.parse<string[]>(table, {
+    delimiter,
+    newline: '\n',
+    skipEmptyLines: 'greedy',
+  });
+  const [error] = errors;
+  if (error) {
+    const lineNumber = table.slice(0, error.index).split('\n').length;
+    throw new TemplateFileError(
+      'invalidSyntax',
+      `CSV line ${lineNumber}: ${error.message}.`,
+      lineNumber,
+    );
+  }
+  return data;
+}
