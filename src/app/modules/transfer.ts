@@ -1,5 +1,14 @@
+import {logError} from '../../shared/lib';
+import {runAutomationRequests} from '../entry/runAutomationRequests';
 import type {AppModule} from './AppModule';
 
 export const transferReducers = {};
 
-export const transferModule: AppModule = {};
+export const transferModule: AppModule = {
+  startListeners:
+    () =>
+    (dispatch, _getState, {nativeEvents}) => {
+      nativeEvents.onEventQueued(() => dispatch(runAutomationRequests()).catch(logError));
+    },
+  refreshState: runAutomationRequests,
+};

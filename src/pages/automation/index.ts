@@ -1,1 +1,1 @@
-export const AutomationScreen = () => null;
+export {AutomationScreen} from './ui/AutomationScreen';

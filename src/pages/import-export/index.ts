@@ -1,1 +1,1 @@
-export const ImportExportScreen = () => null;
+export {ImportExportScreen} from './ui/ImportExportScreen';

@@ -1,1 +1,1 @@
-export const ImportPreviewScreen = () => null;
+export {ImportPreviewScreen} from './ui/ImportPreviewScreen';

@@ -1,1 +1,1 @@
-export const ShareTargetScreen = () => null;
+export {ShareTargetScreen} from './ui/ShareTargetScreen';

@@ -1,0 +1,1 @@
+export {readAutomationToken, setAutomationEnabled, verifyAutomationToken} from './automationToken';

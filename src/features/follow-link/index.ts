@@ -1,0 +1,2 @@
+export {findLinkedTemplate} from './findLinkedTemplate';
+export {parseAppLink, type PauseLink, type TemplateLink} from './parseAppLink';
