@@ -18,7 +18,7 @@ type RelayConnectionOptions = {
 export class RelayConnection {
   private socket: WebSocket | null = null;
   /** The next connection check while a socket is open, and otherwise the next attempt. */
-  private timer: NodeJS.Timeout | undefined;
+  private timer: ReturnType<typeof setTimeout> | undefined;
   private failureCount = 0;
   private isClosed = false;
 

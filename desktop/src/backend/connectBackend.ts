@@ -6,7 +6,7 @@ import {RelayConnection} from './RelayConnection';
 
 const DEFAULT_CHECK_INTERVAL_MS = 15_000;
 
-export type BackendStatus = {
+type BackendStatus = {
   isConnected: boolean;
   /** `paid` exactly when `licence.state` is `active`. */
   tier: 'free' | 'paid';

@@ -1,1 +1,1 @@
-export {type BackendConnection, type BackendStatus, connectBackend} from './connectBackend';
+export {type BackendConnection, connectBackend} from './connectBackend';

@@ -22,7 +22,7 @@ type DesktopConnection = DesktopIdentity & {socket: WebSocket; exchangeCount: nu
 /** One request, from its arrival until the phone has its reply or `replyTimeoutMs` has passed. */
 type Exchange = {
   connection: DesktopConnection;
-  timer: NodeJS.Timeout;
+  timer: ReturnType<typeof setTimeout>;
   byteCount: number;
   isRequestFlushed: boolean;
   reply: Buffer | null;
@@ -120,7 +120,7 @@ export class Relay {
 
   private getPaidConnection(desktopId: string): DesktopConnection {
     const connection = this.connections.get(desktopId);
-    if (!connection) {
+    if (!connection || connection.socket.readyState !== connection.socket.OPEN) {
       throw new BackendError('desktopNotConnected', 'The desktop is not connected');
     }
     if (connection.paidUntil <= this.getNow()) {

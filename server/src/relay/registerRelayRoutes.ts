@@ -9,6 +9,7 @@ import {
 } from '@keychime/protocol';
 import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type {RelayTokens} from '../entitlements/createRelayTokens';
+import {limitReceivedBytes} from '../http/limitReceivedBytes';
 import type {SocketPool} from '../http/SocketPool';
 import type {Relay} from './Relay';
 
@@ -96,6 +97,9 @@ export function registerRelayRoutes(app: FastifyInstance, options: RelayRouteOpt
       const {desktopId} = request.params;
       const connectionId = getSecretHeader(request, RELAY_HEADERS.connectionId);
       const paidUntil = request.getDecorator<number>('paidUntil');
+      if (paidUntil === 0) {
+        limitReceivedBytes(request.socket);
+      }
       socketPool.addSocket(socket, request);
       relay.addDesktop({desktopId, connectionId, paidUntil}, socket);
     },

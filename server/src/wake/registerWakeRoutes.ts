@@ -9,6 +9,7 @@ import type {WebSocket} from 'ws';
 import {z} from 'zod';
 import type {ServerDependencies} from '../dependencies';
 import {DAY_MS} from '../durations';
+import {limitReceivedBytes} from '../http/limitReceivedBytes';
 import {replaceConnection} from '../http/replaceConnection';
 import type {SocketPool} from '../http/SocketPool';
 import {sendWakeUp, WAKE_INTERVAL_MS} from './sendWakeUps';
@@ -85,6 +86,7 @@ export function registerWakeRoutes(
       }
     },
     wsHandler(socket, request) {
+      limitReceivedBytes(request.socket);
       socketPool.addSocket(socket, request);
       replaceConnection(connections, getAddress(request), {socket});
     },

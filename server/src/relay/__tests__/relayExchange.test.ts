@@ -32,6 +32,15 @@ it('refuses an envelope one byte over 1 MiB', async () => {
   await expect(relayEnvelope({envelope})).rejects.toMatchObject({code: 'payloadTooLarge'});
 });
 
+it('disconnects a desktop whose reply is one byte over 1 MiB', async () => {
+  const {desktop, replyId, relayEnvelope} = await setUpRelay();
+
+  desktop.socket.send(Buffer.alloc(replyId.length + MAX_RELAY_ENVELOPE_BYTES + 1));
+  await once(desktop.socket, 'close');
+
+  await expect(relayEnvelope()).rejects.toMatchObject({code: 'desktopNotConnected'});
+});
+
 it('matches replies that arrive in reverse order with their requests', async () => {
   const {desktop, relayEnvelope} = await setUpRelay();
   const envelopes = [1, 2, 3].map(byte => new Uint8Array([byte]));
