@@ -62,8 +62,9 @@ export function createFakeCalendar({stateStorage, permissions, device, clock}: F
     },
     /** Adds the events of a file to the Work calendar. Throws if it is not valid iCalendar. */
     importIcsText(icsText: string) {
-      readIcsText(icsText, clock.getNow());
+      const importedEvents = readIcsText(icsText, clock.getNow());
       icsTexts.setValue([...new Set([...icsTexts.getValue(), icsText])]);
+      return importedEvents;
     },
     removeAllEvents() {
       events.setValue([]);

@@ -1,1 +1,1 @@
-export const AgendaScreen = () => null;
+export {AgendaScreen} from './ui/AgendaScreen';

@@ -1,1 +1,1 @@
-export const AlarmDiagnosticsScreen = () => null;
+export {AlarmDiagnosticsScreen} from './ui/AlarmDiagnosticsScreen';

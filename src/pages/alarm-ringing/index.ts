@@ -1,1 +1,1 @@
-export const AlarmRingingScreen = () => null;
+export {AlarmRingingScreen} from './ui/AlarmRingingScreen';

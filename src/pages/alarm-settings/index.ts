@@ -1,1 +1,1 @@
-export const AlarmSettingsScreen = () => null;
+export {AlarmSettingsScreen} from './ui/AlarmSettingsScreen';

@@ -1,1 +1,1 @@
-export const AlarmsScreen = () => null;
+export {AlarmsScreen} from './ui/AlarmsScreen';

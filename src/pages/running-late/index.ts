@@ -1,1 +1,1 @@
-export const RunningLateScreen = () => null;
+export {RunningLateScreen} from './ui/RunningLateScreen';

@@ -8,7 +8,11 @@ export const agenda = {
   untilNextDay: 'until {{time}} next day',
   since: 'since {{time}}',
   status: {declined: 'Declined', cancelled: 'Cancelled'},
-  empty: {title: 'Nothing planned', message: 'Your chosen calendars have no events on {{date}}.'},
+  empty: {
+    title: 'Nothing planned',
+    message: 'Your chosen calendars have no events on {{date}}.',
+    action: 'Pick another day',
+  },
   readFailed: 'The calendar did not answer. Your events are not affected.',
   print: 'Print',
   printFailed: 'Could not print. Try again, or save a PDF.',

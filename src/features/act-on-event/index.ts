@@ -1,0 +1,3 @@
+export {takeRunningLateRequest} from './takeRunningLateRequest';
+export {useJoinMeeting} from './useJoinMeeting';
+export {useOpenRunningLate} from './useOpenRunningLate';

@@ -1,0 +1,2 @@
+export {CalendarAccessPrompt} from './CalendarAccessPrompt';
+export {CalendarGate} from './CalendarGate';
