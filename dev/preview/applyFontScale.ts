@@ -1,6 +1,13 @@
+import {Dimensions} from 'react-native';
 import {MAX_FONT_SCALES, typography, type TextVariant} from '../../src/shared/config';
 
 const styleElement = document.head.appendChild(document.createElement('style'));
+let currentFontScale = 1;
+
+// This listener is the first, so every useWindowDimensions receives the changed metrics.
+Dimensions.addEventListener('change', () =>
+  Object.assign(Dimensions.get('window'), {fontScale: currentFontScale}),
+);
 
 /** Returns the selector of the atomic class through which react-native-web sets `property`. */
 function findClassSelector(property: string, points: unknown): string {
@@ -24,4 +31,6 @@ export function applyFontScale(fontScale: number): void {
       ${selector}${findClassSelector('line-height', lineHeight)} {line-height: ${lineHeight * scale}px}`;
   });
   styleElement.textContent = rules.join('');
+  currentFontScale = fontScale;
+  visualViewport?.dispatchEvent(new Event('resize'));
 }

@@ -36,6 +36,11 @@ body {
   -webkit-font-smoothing: antialiased;
 }
 
+/* The probe from which react-native-safe-area-context reads the status bar and home bar insets. */
+body > div[style*='safe-area-inset'] {
+  padding: 28px 0 8px !important;
+}
+
 /* A phone draws no focus ring around a text field and no permanent scroll bar. */
 #phone :is(input, textarea) {
   outline: none;

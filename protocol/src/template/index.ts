@@ -1,3 +1,4 @@
+export * from './dateFormat';
 export * from './templateBody';
 export * from './templateKeyword';
 export * from './templateRevisions';

@@ -2,7 +2,7 @@ export {getSourceValue, isNumberText, SOURCES_BY_TYPE} from './model/blankSource
 export {moveFavorite, setFavorite} from './model/editFavorites';
 export {addTemplates, deleteTemplate, editTemplate, restoreTemplate} from './model/editTemplates';
 export {findValueIssue} from './model/findValueIssue';
-export {DATE_STYLES, formatBlankDate, isValidDateFormat} from './model/formatBlankDate';
+export {formatBlankDate} from './model/formatBlankDate';
 export {renderTemplate, type BlankValues} from './model/renderTemplate';
 export {createTemplateSearch} from './model/searchTemplates';
 export * from './model/templateSelectors';

@@ -30,7 +30,7 @@ export type AlarmGroup = {
   isPauseOffered: boolean;
 };
 
-/** A lock-screen countdown to `endAt`, shown from `showAt`. The intervals of a plan are disjoint. */
+/** A lock-screen countdown to `endAt`, shown from `showAt`. */
 export type EventCountdown = {
   id: string;
   title: string;
@@ -49,6 +49,7 @@ export type AlarmPlan = {
    * time has passed is never started by setting a plan.
    */
   groups: AlarmGroup[];
+  /** Ordered by `endAt`. The first one that has begun and has not ended is shown. */
   countdowns: EventCountdown[];
   /** The second pane of the ringing screen lists the next rows whose `endAt` is in the future. */
   upcomingEvents: {title: string; dayLabel: string; timeLabel: string; endAt: number}[];

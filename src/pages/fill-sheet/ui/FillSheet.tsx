@@ -1,4 +1,3 @@
-import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {getTokenKeys, type Template} from '@keychime/protocol';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import {spacing} from '../../../shared/config';
@@ -12,7 +11,7 @@ import {useServices} from '../../../shared/services';
 import {Button, ButtonRow, Sheet, Stack, Text, UnsavedChangesGuard} from '../../../shared/ui';
 import {useFillForm} from '../model/useFillForm';
 import {useFillOutput} from '../model/useFillOutput';
-import {BlankField} from './BlankField';
+import {BlankFieldList} from './BlankFieldList';
 import {MessagePreview} from './MessagePreview';
 
 const MAX_COMPACT_BODY_LENGTH = 200;
@@ -58,17 +57,12 @@ export function FillSheet({template, params}: Props) {
       height={isCompact(template, fontScale) ? '56%' : '88%'}
       requiresConfirmation={form.hasUnusedInput}
       onClose={navigation.goBack}>
-      {blanks.length > 0 && (
-        <MessagePreview template={template} form={form} style={styles.pinnedPreview} />
-      )}
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.fields}>
-        {blanks.length === 0 && <MessagePreview template={template} form={form} />}
-        {blanks.map(blank => (
-          <BlankField key={blank.key} blank={blank} form={form} />
-        ))}
-      </BottomSheetScrollView>
+      <MessagePreview
+        template={template}
+        form={form}
+        style={[styles.preview, blanks.length > 0 && styles.previewAboveFields]}
+      />
+      <BlankFieldList blanks={blanks} form={form} />
       <Stack gap="sm" style={styles.footer}>
         {output.hasPhoto && (
           <Button
@@ -94,7 +88,7 @@ export function FillSheet({template, params}: Props) {
 }
 
 const styles = StyleSheet.create({
-  pinnedPreview: {maxHeight: '32%', marginLeft: spacing.gutter, marginRight: spacing.xl},
-  fields: {gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md},
+  preview: {flexShrink: 1, marginLeft: spacing.gutter, marginRight: spacing.xl},
+  previewAboveFields: {maxHeight: '32%'},
   footer: {paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.lg},
 });

@@ -1,5 +1,10 @@
-import {isValidBlankKey, MAX_DAY_OFFSET, type BlankDraft} from '@keychime/protocol';
-import {isNumberText, isValidDateFormat} from '../../../entities/template';
+import {
+  isValidBlankKey,
+  isValidDateFormat,
+  MAX_DAY_OFFSET,
+  type BlankDraft,
+} from '@keychime/protocol';
+import {isNumberText} from '../../../entities/template';
 import {t} from '../../../shared/i18n';
 import {formatDecimal, parseDecimal} from '../../../shared/lib';
 

@@ -75,6 +75,7 @@ export function useTemplateForm(templateId?: string, shareType?: ShareType) {
     storedTemplate,
     usedKeywords,
     hasChanges,
+    isSaveBlocked: isSubmitted && issues.length > 0,
     /** Until the first save attempt, only unmatched tokens are reported. */
     visibleIssues: issues.filter(issue => isSubmitted || issue.code === 'tokenUnmatched'),
     updateDraft: (changes: Partial<TemplateDraft>) =>

@@ -10,6 +10,7 @@ import {
   Chip,
   ChipGroup,
   IconButton,
+  Notice,
   Screen,
   SectionLabel,
   Stack,
@@ -38,6 +39,7 @@ export function BlankEditor({blank, existingKeys, onSubmit, onRemove}: Props) {
 
   const otherKeys = existingKeys.filter(key => key !== blank?.key);
   const errors = validateBlankForm(form, otherKeys, locale);
+  const hasErrors = Object.values(errors).some(Boolean);
   const visibleErrors = showsErrors ? errors : {};
   const updateForm = (changes: Partial<BlankForm>) =>
     setForm(current => ({...current, ...changes}));
@@ -47,7 +49,6 @@ export function BlankEditor({blank, existingKeys, onSubmit, onRemove}: Props) {
   }
 
   function submitForm() {
-    const hasErrors = Object.values(errors).some(Boolean);
     setShowsErrors(hasErrors);
     if (!hasErrors) {
       onSubmit(toBlankDraft(form, locale));
@@ -73,7 +74,12 @@ export function BlankEditor({blank, existingKeys, onSubmit, onRemove}: Props) {
           />
         )
       }
-      footer={<Button label={t('common.done')} onPress={submitForm} />}>
+      footer={
+        <>
+          {showsErrors && hasErrors && <Notice isError text={t('editor.notSaved')} />}
+          <Button label={t('common.done')} onPress={submitForm} />
+        </>
+      }>
       <Stack>
         <TextField
           label={t('editor.blank.key')}

@@ -1,4 +1,5 @@
-import {DATE_STYLES, formatBlankDate, isValidDateFormat} from '../../../entities/template';
+import {DATE_STYLES, isValidDateFormat} from '@keychime/protocol';
+import {formatBlankDate} from '../../../entities/template';
 import {t} from '../../../shared/i18n';
 import {toLocalDateTime, useRegionalSettings} from '../../../shared/lib';
 import {useServices} from '../../../shared/services';

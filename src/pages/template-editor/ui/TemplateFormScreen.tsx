@@ -8,6 +8,7 @@ import {
   Button,
   FieldRow,
   IconButton,
+  Notice,
   Screen,
   SectionLabel,
   Stack,
@@ -43,8 +44,8 @@ export function TemplateFormScreen({form, onEditBlank, onCreateBlank}: Props) {
   async function saveTemplate() {
     setIsSaving(true);
     const isValid = await form.submitForm().finally(() => setIsSaving(false));
-    showMessage({text: t(isValid ? 'editor.saved' : 'editor.notSaved'), isError: !isValid});
     if (isValid) {
+      showMessage({text: t('editor.saved')});
       exitScreen();
     }
   }
@@ -63,11 +64,14 @@ export function TemplateFormScreen({form, onEditBlank, onCreateBlank}: Props) {
         )
       }
       footer={
-        <Button
-          label={t('common.save')}
-          isBusy={isSaving || isExiting}
-          onPress={() => runOperation(saveTemplate)}
-        />
+        <>
+          {form.isSaveBlocked && <Notice isError text={t('editor.notSaved')} />}
+          <Button
+            label={t('common.save')}
+            isBusy={isSaving || isExiting}
+            onPress={() => runOperation(saveTemplate)}
+          />
+        </>
       }>
       <Stack>
         <FieldRow weights={[2, 1]}>

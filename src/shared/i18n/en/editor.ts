@@ -20,7 +20,7 @@ export const editor = {
   desktopAction: 'Desktop action',
   deleteTemplate: 'Delete template',
   saved: 'Saved',
-  notSaved: 'Not saved yet. Fix what is marked, then save.',
+  notSaved: 'Not saved yet. Fix what is marked.',
   versions: {
     title: 'Earlier versions',
     description: 'A change on another device replaced these. Choose one to load it, then save.',

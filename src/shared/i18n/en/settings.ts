@@ -30,7 +30,7 @@ export const settings = {
   },
   privacy: {
     title: 'Privacy',
-    summary: 'No account. No ads. No analytics.',
+    summary: 'No account.\nNo ads.\nNo analytics.',
     local: 'Stays on this phone',
     encrypted: 'Goes only to your desktop',
     server: 'What the server receives',

@@ -5,41 +5,27 @@ import {Icon, type IconName} from '../icon/Icon';
 import {Text} from '../Text';
 import {Field, useFieldStyles, type FieldProps} from './Field';
 
-type ValueProps = {value: string; placeholder: string; icon: IconName};
-
-export function FieldValue({value, placeholder, icon}: ValueProps) {
-  return (
-    <>
-      <Text color={value ? 'foreground' : 'textSecondary'} style={valueStyles.text}>
-        {value || placeholder}
-      </Text>
-      <Icon name={icon} />
-    </>
-  );
-}
+type Props = FieldProps & {value: string; placeholder: string; icon: IconName; onPress(): void};
 
 /** A field that opens a picker instead of the keyboard. */
-export function PressableField({
-  label,
-  hint,
-  error,
-  onPress,
-  ...valueProps
-}: FieldProps & ValueProps & {onPress(): void}) {
-  const styles = useFieldStyles();
+export function PressableField({label, hint, error, value, placeholder, icon, onPress}: Props) {
+  const fieldStyles = useFieldStyles();
   return (
     <Field label={label} hint={hint} error={error}>
       <SpringPressable
-        aria-label={`${label}, ${valueProps.value || valueProps.placeholder}`}
+        aria-label={`${label}, ${value || placeholder}`}
         onPress={() => onPress()}
-        style={[styles.frame, valueStyles.row, Boolean(error) && styles.invalidFrame]}>
-        <FieldValue {...valueProps} />
+        style={[fieldStyles.frame, styles.row, Boolean(error) && fieldStyles.invalidFrame]}>
+        <Text color={value ? 'foreground' : 'textSecondary'} style={styles.text}>
+          {value || placeholder}
+        </Text>
+        <Icon name={icon} />
       </SpringPressable>
     </Field>
   );
 }
 
-export const valueStyles = StyleSheet.create({
+const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   text: {flex: 1},
 });

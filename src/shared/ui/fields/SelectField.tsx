@@ -1,14 +1,15 @@
 import {Picker} from '@react-native-picker/picker';
 import {useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {typography} from '../../config';
+import {View, type StyleProp, type TextStyle} from 'react-native';
+import {sizes, spacing, typography} from '../../config';
 import {t} from '../../i18n';
 import {useServices} from '../../services';
 import {Button} from '../controls/Button';
+import {Icon} from '../icon/Icon';
 import {Dialog} from '../overlays/Dialog';
-import {useColors} from '../theme/themeContext';
+import {createThemedStyles, useColors} from '../theme/themeContext';
 import {Field, useFieldStyles, type FieldProps} from './Field';
-import {FieldValue, PressableField, valueStyles} from './PressableField';
+import {PressableField} from './PressableField';
 
 type Props = FieldProps & {
   options: string[];
@@ -24,45 +25,39 @@ function SystemPicker({
   value,
   placeholder,
   onChange,
-  isTransparent,
-}: Props & {isTransparent?: boolean}) {
+  style,
+}: Props & {style?: StyleProp<TextStyle>}) {
   const {foreground, background} = useColors();
-  const itemStyle = {
-    color: foreground,
-    backgroundColor: background,
-    fontFamily: typography.body.fontFamily,
-  };
+  const {fontFamily, fontSize} = typography.body;
+  const itemStyle = {color: foreground, backgroundColor: background, fontFamily, fontSize};
   return (
     <Picker
       mode="dropdown"
       accessibilityLabel={label}
       selectedValue={value}
       onValueChange={option => onChange(option)}
+      dropdownIconColor={background}
       itemStyle={itemStyle}
-      style={isTransparent && styles.transparentOverlay}>
-      {[...new Set(['', ...options])].map(option => (
+      style={style}>
+      {[...new Set(['', ...options, value])].map(option => (
         <Picker.Item key={option} label={option || placeholder} value={option} style={itemStyle} />
       ))}
     </Picker>
   );
 }
 
-/** Android: a transparent drop-down receives the taps above the themed field. */
+/** Android: the picker is a drop-down, whose own arrow the pixel icon covers. */
 function DropdownField(props: Props) {
   const fieldStyles = useFieldStyles();
+  const styles = useStyles();
   return (
     <Field {...props}>
-      <View>
-        <View
-          aria-hidden
-          style={[
-            fieldStyles.frame,
-            valueStyles.row,
-            Boolean(props.error) && fieldStyles.invalidFrame,
-          ]}>
-          <FieldValue {...props} icon="chevron-down" />
+      <View
+        style={[fieldStyles.frame, Boolean(props.error) && fieldStyles.invalidFrame, styles.frame]}>
+        <SystemPicker {...props} style={[fieldStyles.text, styles.dropdown]} />
+        <View style={styles.arrow}>
+          <Icon name="chevron-down" />
         </View>
-        <SystemPicker {...props} isTransparent />
       </View>
     </Field>
   );
@@ -90,7 +85,14 @@ export function SelectField(props: Props) {
   return device.platform === 'ios' ? <WheelField {...props} /> : <DropdownField {...props} />;
 }
 
-const styles = StyleSheet.create({
-  // TalkBack skips a view whose opacity is exactly 0.
-  transparentOverlay: {position: 'absolute', width: '100%', height: '100%', opacity: 0.01},
-});
+const useStyles = createThemedStyles(colors => ({
+  frame: {justifyContent: 'center', paddingTop: 0, paddingBottom: 0, paddingHorizontal: spacing.sm},
+  dropdown: {minHeight: sizes.touchTarget - 2, borderWidth: 0, backgroundColor: colors.background},
+  arrow: {
+    position: 'absolute',
+    right: spacing.sm,
+    paddingRight: spacing.xs,
+    pointerEvents: 'none',
+    backgroundColor: colors.background,
+  },
+}));

@@ -38,6 +38,7 @@ export function Screen({title, footer, isScrollable = true, children, ...headerP
         {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
         {isScrollable ? (
           <KeyboardAwareScrollView
+            tabIndex={0}
             bottomOffset={footerHeight + spacing.xxl}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}>

@@ -17,6 +17,7 @@ const styles = StyleSheet.create({
   splitRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'space-between',
   },

@@ -1,0 +1,45 @@
+import type {Blank} from '@keychime/protocol';
+import {useRef} from 'react';
+import {ScrollView, StyleSheet, View, type ScrollViewInstance} from 'react-native';
+import {spacing} from '../../../shared/config';
+import type {FillForm} from '../model/useFillForm';
+import {BlankField} from './BlankField';
+
+export function BlankFieldList({blanks, form}: {blanks: Blank[]; form: FillForm}) {
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  const fieldOffsetsRef = useRef(new Map<string, number>());
+
+  // The sheet shrinks this list when the keyboard opens, which can hide the focused field.
+  function revealActiveField() {
+    if (form.activeKey !== undefined) {
+      scrollViewRef.current?.scrollTo({
+        y: fieldOffsetsRef.current.get(form.activeKey),
+        animated: false,
+      });
+    }
+  }
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardShouldPersistTaps="handled"
+      onLayout={revealActiveField}
+      style={styles.list}
+      contentContainerStyle={styles.content}>
+      {blanks.map(blank => (
+        <View
+          key={blank.key}
+          onLayout={event => fieldOffsetsRef.current.set(blank.key, event.nativeEvent.layout.y)}
+          style={styles.field}>
+          <BlankField blank={blank} form={form} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {flex: 1},
+  content: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.md},
+  field: {paddingTop: spacing.md},
+});
