@@ -20,7 +20,7 @@ export function forkIndexer(options: IndexerOptions, listener: IndexerListener):
 /** Runs the indexer in a child process, so that parsing blocks no search, and restarts it. */
 export class IndexerProcess {
   private child: ChildProcess;
-  private restartTimer: NodeJS.Timeout | undefined;
+  private restartTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly options: IndexerOptions,

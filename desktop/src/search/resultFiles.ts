@@ -30,7 +30,8 @@ function isProgram(file: ResultFile): boolean {
 }
 
 async function exportMessage(file: ResultFile, location: ResultLocation, dataDirectory: string) {
-  for await (const message of readRawMessages({path: file.path, size: file.stats.size})) {
+  const messages = readRawMessages({path: file.path, size: file.stats.size}, location.byteOffset);
+  for await (const message of messages) {
     if (message.fingerprint === location.fingerprint) {
       const exportDirectory = path.join(dataDirectory, EXPORT_DIRECTORY_NAME);
       const exportPath = path.join(exportDirectory, `${location.resultId}.eml`);

@@ -107,6 +107,17 @@ it('opens a message of an mbox as an .eml file that contains only that message',
   ]);
 });
 
+it('opens the same message after compaction moves it inside its mbox', async () => {
+  const mbox = ['One', 'Two', 'Six'].map(subject => formatMboxMessage({...DEFAULT_MAIL, subject}));
+  const source = createSource('mail', {Inbox: mbox.join('')});
+  const service = await source.openService();
+
+  source.writeFile('Inbox', mbox.slice(1).join(''));
+  const openPath = await service.resolveOpenPath(findResultId(service, 'two'));
+
+  expect(readFileSync(openPath, 'utf8')).toContain('Subject: Two');
+});
+
 it('opens the directory of a program instead of running it', async () => {
   const source = createSource('files', {'setup.exe': ''});
   const service = await source.openService();

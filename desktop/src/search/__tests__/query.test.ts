@@ -18,7 +18,7 @@ function createIndex(...texts: string[]) {
   function addNote(text: string, date = noteCount * 1000): string {
     const resultId = String(noteCount++);
     const properties = {kind: 'note', title: '', date} as const;
-    writer.addItem(fileId, resultId, {resultId, properties, text, metadata: []});
+    writer.addItem(fileId, {fingerprint: resultId}, {resultId, properties, text, metadata: []});
     return resultId;
   }
 

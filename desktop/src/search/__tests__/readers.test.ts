@@ -5,6 +5,7 @@ import {strToU8, zipSync} from 'fflate';
 import {formatMboxMessage} from '../../../../dev/desktop/sample-data/formatMail';
 import {SOURCE_FORMATS} from '../readers';
 import {MAX_PARSED_BYTES, readFileBytes} from '../readers/readFileBytes';
+import {readRawMessages} from '../readers/readRawMessages';
 import {splitMbox} from '../readers/splitMbox';
 import type {IndexItem} from '../readers/types';
 import {createMail, createSource, DEFAULT_MAIL} from './setUpSearch';
@@ -14,7 +15,7 @@ const MODIFIED_AT = Date.parse('2026-05-01T00:00Z');
 async function readItems(kind: SearchKind, name: string, content: string | Uint8Array) {
   const path = createSource('files', {[name]: content}).getPath(name);
   const size = Buffer.byteLength(content);
-  const file = {path, displayDirectory: 'Source', size, modifiedAt: MODIFIED_AT};
+  const file = {path, displayDirectory: 'Source', size, indexedSize: 0, modifiedAt: MODIFIED_AT};
   const items: IndexItem[] = [];
   for await (const record of SOURCE_FORMATS[kind].readFile(file)) {
     const {item} = await record.parse();
@@ -84,15 +85,22 @@ describe('mail', () => {
     ]);
   });
 
+  it('yields the messages from the priority offset of an mbox first', async () => {
+    const message = formatMboxMessage(DEFAULT_MAIL);
+    const path = createSource('mail', {Inbox: message.repeat(2)}).getPath('Inbox');
+
+    const messages = readRawMessages({path, size: message.length * 2}, message.length);
+
+    expect(await Readable.from(messages).toArray()).toMatchObject(
+      [message.length, 0, message.length].map(byteOffset => ({byteOffset})),
+    );
+  });
+
   it('splits an mbox identically for any chunk length', async () => {
-    const messages = [
-      'Subject: a\n\nb\n',
-      `Subject: c\n\n${'d'.repeat(900)}\n`,
-      'Subject: e\n\nf\n',
-    ];
-    const mbox = messages
-      .map(message => `From a@b Mon Jan  1 10:00:00 2024\n${message}\n`)
-      .join('');
+    const messages = ['a', 'b'.repeat(900), 'c'].map(
+      body => `From a@b Mon Jan  1 10:00:00 2024\nSubject: s\n\n${body}\n`,
+    );
+    const mbox = `${messages.join('\n')}\n`;
 
     await fc.assert(
       fc.asyncProperty(fc.integer({min: 1, max: mbox.length}), async chunkLength => {

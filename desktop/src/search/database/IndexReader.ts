@@ -28,7 +28,7 @@ const SEARCH_SQL = `
 
 const RESULT_SQL = `
   SELECT kind, directory AS sourceDirectory, relative_path AS relativePath, fingerprint,
-    result_id AS resultId, properties, text
+    byte_offset AS byteOffset, result_id AS resultId, properties, text
   FROM items JOIN files ON files.id = file_id JOIN sources ON sources.id = source_id
   WHERE result_id = ? ORDER BY items.id DESC LIMIT 1`;
 
@@ -48,6 +48,7 @@ const resultRowSchema = z.object({
   sourceDirectory: z.string(),
   relativePath: z.string(),
   fingerprint: z.string(),
+  byteOffset: z.number(),
 });
 const skippedRowSchema = z.object({
   directory: z.string(),

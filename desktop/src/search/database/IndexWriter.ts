@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import type {Database} from '../../lib/openPrivateDatabase';
-import type {IndexItem} from '../readers/types';
+import type {IndexItem, SourceRecord} from '../readers/types';
 import type {Source} from '../sources';
 import {serializeItem} from './serializeItem';
 
@@ -18,12 +18,20 @@ const BULK_WRITE_SETTINGS = `
 
 const idRowSchema = z.object({id: z.number()});
 const optionalIdRowSchema = idRowSchema.optional();
+const optionalFileRowSchema = idRowSchema.extend({size: z.number()}).optional();
 const signatureRowsSchema = z.array(z.tuple([z.string(), z.string().nullable()]));
+
+type IndexedFile = {fileId: number; indexedSize: number; indexedFingerprints: Set<string>};
 
 function prepareStatements(database: Database) {
   return {
-    selectFile: database.prepare('SELECT id FROM files WHERE source_id = ? AND relative_path = ?'),
-    insertFile: database.prepare('INSERT INTO files (source_id, relative_path) VALUES (?, ?)'),
+    selectFile: database.prepare(
+      'SELECT id, size FROM files WHERE source_id = ? AND relative_path = ?',
+    ),
+    insertFile: database.prepare(
+      'INSERT INTO files (source_id, relative_path, size) VALUES (?, ?, ?)',
+    ),
+    resetFile: database.prepare('UPDATE files SET signature = NULL, size = ? WHERE id = ?'),
     updateFile: database.prepare('UPDATE files SET signature = ?, skip_reason = ? WHERE id = ?'),
     deleteFile: database.prepare('DELETE FROM files WHERE source_id = ? AND relative_path = ?'),
     selectFingerprints: database.prepare('SELECT fingerprint FROM items WHERE file_id = ?').pluck(),
@@ -31,8 +39,8 @@ function prepareStatements(database: Database) {
       'SELECT id FROM items WHERE id >= ? AND id < ? ORDER BY id DESC LIMIT 1',
     ),
     insertItem: database.prepare(`
-      INSERT INTO items (id, file_id, fingerprint, result_id, properties, metadata, text)
-      VALUES (?, ?, ?, ?, ?, ?, ?)`),
+      INSERT INTO items (id, file_id, fingerprint, byte_offset, result_id, properties, metadata, text)
+      VALUES (?, ?, ?, ?, ?, ?, ?, ?)`),
     deleteItem: database.prepare('DELETE FROM items WHERE file_id = ? AND fingerprint = ?'),
     insertTerms: database.prepare(
       'INSERT INTO item_terms (rowid, text, kind) VALUES (CAST(? AS INTEGER), ?, ?)',
@@ -77,17 +85,17 @@ export class IndexWriter {
     return new Map(signatureRowsSchema.parse(statement.raw().all(sourceId)));
   }
 
-  /** Marks a file as incomplete until `finishFile`. Returns the fingerprints of its items. */
-  beginFile(sourceId: number, relativePath: string): {fileId: number; fingerprints: Set<string>} {
+  /** Marks a file as incomplete until `finishFile`, and returns what the index has of it. */
+  beginFile(sourceId: number, relativePath: string, size = 0): IndexedFile {
     this.beginTransaction();
-    const row = optionalIdRowSchema.parse(this.statements.selectFile.get(sourceId, relativePath));
+    const row = optionalFileRowSchema.parse(this.statements.selectFile.get(sourceId, relativePath));
     if (!row) {
-      const {lastInsertRowid} = this.statements.insertFile.run(sourceId, relativePath);
-      return {fileId: Number(lastInsertRowid), fingerprints: new Set()};
+      const {lastInsertRowid} = this.statements.insertFile.run(sourceId, relativePath, size);
+      return {fileId: Number(lastInsertRowid), indexedSize: 0, indexedFingerprints: new Set()};
     }
-    this.statements.updateFile.run(null, null, row.id);
-    const fingerprints = new Set(this.statements.selectFingerprints.all(row.id).map(String));
-    return {fileId: row.id, fingerprints};
+    this.statements.resetFile.run(size, row.id);
+    const indexedFingerprints = new Set(this.statements.selectFingerprints.all(row.id).map(String));
+    return {fileId: row.id, indexedSize: row.size, indexedFingerprints};
   }
 
   finishFile(fileId: number, signature: string): void {
@@ -107,14 +115,15 @@ export class IndexWriter {
     this.statements.deleteFile.run(sourceId, relativePath);
   }
 
-  addItem(fileId: number, fingerprint: string, item: IndexItem): void {
+  addItem(fileId: number, record: Omit<SourceRecord, 'parse'>, item: IndexItem): void {
     this.beginTransaction();
     const itemId = this.allocateItemId('date' in item.properties ? item.properties.date : 0);
     const {properties, metadata, text, terms} = serializeItem(item);
     this.statements.insertItem.run(
       itemId,
       fileId,
-      fingerprint,
+      record.fingerprint,
+      record.byteOffset ?? 0,
       item.resultId,
       properties,
       metadata,

@@ -23,6 +23,7 @@ const SCHEMA = `
     id INTEGER PRIMARY KEY,
     source_id INTEGER NOT NULL REFERENCES sources ON DELETE CASCADE,
     relative_path TEXT NOT NULL,
+    size INTEGER NOT NULL DEFAULT 0,
     signature TEXT,
     skip_reason TEXT,
     UNIQUE (source_id, relative_path)
@@ -32,6 +33,7 @@ const SCHEMA = `
     id INTEGER NOT NULL UNIQUE,
     file_id INTEGER NOT NULL REFERENCES files ON DELETE CASCADE,
     fingerprint TEXT NOT NULL,
+    byte_offset INTEGER NOT NULL,
     result_id TEXT NOT NULL,
     properties TEXT NOT NULL,
     metadata TEXT NOT NULL,

@@ -44,11 +44,12 @@ export class SourceIndexer {
   }
 
   private enqueueScan(files: Map<string, Stats>): void {
-    const {sourceId, writer, progress} = this.context;
+    const {source, sourceId, writer, passStore, progress} = this.context;
     const signatures = writer.getFileSignatures(sourceId);
-    // A first scan makes recent files searchable first. A later scan keeps the order of arrival,
-    // which becomes the order of the pass list.
-    const sortDirection = signatures.size === 0 ? 1 : -1;
+    // Recent files come first, except for missed mail, whose order becomes that of the pass list.
+    const isMissedMail =
+      source.kind === 'mail' && passStore.getMailSource(source.directory).scannedAt !== null;
+    const sortDirection = isMissedMail ? -1 : 1;
     const modifiedPaths = [...files]
       .filter(([relativePath, stats]) => signatures.get(relativePath) !== getFileSignature(stats))
       .sort(([, left], [, right]) => sortDirection * (left.mtimeMs - right.mtimeMs))

@@ -5,7 +5,7 @@ import {detectPasses, type PassStore} from '../../passes';
 import type {IndexWriter} from '../database/IndexWriter';
 import {getErrorMessage} from '../../errors';
 import {SOURCE_FORMATS} from '../readers';
-import type {SourceFile, SourceRecord} from '../readers/types';
+import type {SourceRecord} from '../readers/types';
 import type {Source} from '../sources';
 import {statSourceFile} from '../statSourceFile';
 import type {IndexerEvent} from './messages';
@@ -44,7 +44,7 @@ async function indexRecord(context: IndexContext, fileId: number, record: Source
   try {
     const {item, passMail} = await record.parse();
     if (item) {
-      writer.addItem(fileId, record.fingerprint, item);
+      writer.addItem(fileId, record, item);
     }
     // Passes are stored before the item is committed, so a crash cannot lose one.
     const detection = passMail && detectPasses(passStore, passMail, source.directory, Date.now());
@@ -55,7 +55,7 @@ async function indexRecord(context: IndexContext, fileId: number, record: Source
   }
 }
 
-function describeFile({directory}: Source, relativePath: string, stats: Stats): SourceFile {
+function describeFile({directory}: Source, relativePath: string, stats: Stats) {
   return {
     path: path.join(directory, relativePath),
     displayDirectory: path.posix.dirname(`${path.basename(directory)}/${relativePath}`),
@@ -67,11 +67,15 @@ function describeFile({directory}: Source, relativePath: string, stats: Stats): 
 /** Adds the file's new records and deletes the vanished ones. An invalid one skips only itself. */
 async function indexRecords(context: IndexContext, relativePath: string, stats: Stats) {
   const {source, sourceId, writer, progress} = context;
-  const {fileId, fingerprints: indexedFingerprints} = writer.beginFile(sourceId, relativePath);
-  const records = SOURCE_FORMATS[source.kind].readFile(describeFile(source, relativePath, stats));
+  const {fileId, indexedSize, indexedFingerprints} = writer.beginFile(
+    sourceId,
+    relativePath,
+    stats.size,
+  );
+  const file = {...describeFile(source, relativePath, stats), indexedSize};
   const currentFingerprints = new Set<string>();
   let skipReason: string | undefined;
-  for await (const record of records) {
+  for await (const record of SOURCE_FORMATS[source.kind].readFile(file)) {
     const {fingerprint} = record;
     if (!indexedFingerprints.has(fingerprint) && !currentFingerprints.has(fingerprint)) {
       skipReason = (await indexRecord(context, fileId, record)) ?? skipReason;

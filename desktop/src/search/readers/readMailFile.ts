@@ -4,7 +4,7 @@ import PostalMime, {type Address, type Attachment, type Email} from 'postal-mime
 import {isPassAttachment} from '../../passes';
 import {computeHash} from '../../lib/computeHash';
 import {convertHtmlToText} from './convertHtmlToText';
-import {readFileBytes} from './readFileBytes';
+import {MAX_TEXT_LENGTH, readFileBytes} from './readFileBytes';
 import {readRawMessages} from './readRawMessages';
 import type {IndexItem, RecordContent, SourceFile, SourceRecord} from './types';
 
@@ -42,7 +42,7 @@ function createMailItem(email: Email, date: number): IndexItem {
   const [from = ''] = formatAddresses(email.from ? [email.from] : []);
   const to = formatAddresses([...(email.to ?? []), ...(email.cc ?? [])]);
   const attachmentNames = email.attachments.flatMap(({filename}) => filename || []);
-  const text = email.text?.trim() || convertHtmlToText(email.html ?? '');
+  const text = email.text?.trim() || convertHtmlToText(email.html?.slice(0, MAX_TEXT_LENGTH) ?? '');
   return {
     resultId: computeHash(['mail', email.messageId, email.date, from, title, text].join('\n')),
     properties: {kind: 'mail', title, date, from, to, attachmentNames},
@@ -90,7 +90,7 @@ export async function* readMailFile(file: SourceFile): AsyncGenerator<SourceReco
     yield* readDetachedPass(file, messagePath);
     return;
   }
-  for await (const {fingerprint, getBytes} of readRawMessages(file)) {
-    yield {fingerprint, parse: () => parseMessage(getBytes(), file)};
+  for await (const {getBytes, ...record} of readRawMessages(file, file.indexedSize)) {
+    yield {...record, parse: () => parseMessage(getBytes(), file)};
   }
 }

@@ -11,7 +11,7 @@ const MBOX_CHUNK_BYTES = 1024 * 1024;
 /** A mail client edits only the headers of a stored message, so the rest need not be hashed. */
 const MBOX_FINGERPRINT_BYTES = 8192;
 
-type RawMessage = {fingerprint: string; getBytes(): Buffer};
+type RawMessage = {fingerprint: string; byteOffset?: number; getBytes(): Buffer};
 
 function createRawMessage(bytes: Buffer): RawMessage {
   return {fingerprint: computeHash(bytes), getBytes: () => bytes};
@@ -26,19 +26,34 @@ function unwrapEmlx(bytes: Buffer): Buffer {
   return bytes.subarray(countLine.length, countLine.length + Number(byteCount));
 }
 
-async function* readMbox(filePath: string): AsyncGenerator<RawMessage> {
-  const chunks = createReadStream(filePath, {encoding: 'latin1', highWaterMark: MBOX_CHUNK_BYTES});
+function hasMboxSignature(filePath: string, offset: number): boolean {
+  return readFileRange(filePath, offset, MBOX_SIGNATURE.length).toString() === MBOX_SIGNATURE;
+}
+
+async function* readMbox(filePath: string, start: number): AsyncGenerator<RawMessage> {
+  const chunks = createReadStream(filePath, {
+    start,
+    encoding: 'latin1',
+    highWaterMark: MBOX_CHUNK_BYTES,
+  });
+  let byteOffset = start;
   for await (const message of splitMbox(chunks)) {
     yield {
       fingerprint: computeHash(`${message.length}\n${message.slice(0, MBOX_FINGERPRINT_BYTES)}`),
+      byteOffset,
       getBytes: () => unescapeMboxMessage(message),
     };
+    byteOffset += message.length + '\n'.length;
   }
 }
 
-/** Yields the RFC 5322 messages of a file. A mail client's other files yield none. */
+/**
+ * Yields the RFC 5322 messages of a file. A mail client's other files yield none. An mbox can have
+ * gigabytes, so its messages from `priorityOffset` on come first, and again in file order.
+ */
 export async function* readRawMessages(
   file: Pick<SourceFile, 'path' | 'size'>,
+  priorityOffset = 0,
 ): AsyncGenerator<RawMessage> {
   if (file.size === 0 || MAILDIR_TRASHED_PATTERN.test(file.path)) {
     return;
@@ -47,8 +62,11 @@ export async function* readRawMessages(
     yield createRawMessage(unwrapEmlx(readFileBytes(file)));
   } else if (/\.eml$/i.test(file.path) || MAILDIR_MESSAGE_PATTERN.test(file.path)) {
     yield createRawMessage(readFileBytes(file));
-  } else if (readFileRange(file.path, 0, MBOX_SIGNATURE.length).toString() === MBOX_SIGNATURE) {
-    yield* readMbox(file.path);
+  } else if (hasMboxSignature(file.path, 0)) {
+    if (priorityOffset > 0 && hasMboxSignature(file.path, priorityOffset)) {
+      yield* readMbox(file.path, priorityOffset);
+    }
+    yield* readMbox(file.path, 0);
   } else if (/\.mbox$/i.test(file.path)) {
     throw new Error(`Not an mbox file: it does not start with "${MBOX_SIGNATURE}".`);
   }

@@ -5,10 +5,10 @@ import {MAX_PARSED_BYTES} from './readFileBytes';
  * form keeps an unescaped "From here on" in a body from starting a message.
  */
 const SEPARATOR_PATTERN =
-  /\nFrom (?:-? ?|\S.{0,300}\d:\d\d.{0,40}\d{4}.{0,40})\r?\n(?=[!-9;-~]{1,100}:)/;
+  /\n(?=From (?:-? ?|\S.{0,300}\d:\d\d.{0,40}\d{4}.{0,40})\r?\n[!-9;-~]{1,100}:)/;
 const MAX_SEPARATOR_LENGTH = 512;
 
-/** Yields the messages of an mbox whose bytes arrive as Latin-1 `chunks`. */
+/** Yields each message, with its `From ` line, of an mbox that arrives as Latin-1 `chunks`. */
 export async function* splitMbox(chunks: AsyncIterable<string>): AsyncGenerator<string> {
   let messageStart = '';
   // The end of the previous chunk, where a separator may have begun.
@@ -36,5 +36,6 @@ export function unescapeMboxMessage(message: string): Buffer {
   if (message.length > MAX_PARSED_BYTES) {
     throw new Error(`A message in the mbox exceeds the limit of ${MAX_PARSED_BYTES} bytes.`);
   }
-  return Buffer.from(message.replace(/\n>(>*From )/g, '\n$1'), 'latin1');
+  const content = message.slice(message.indexOf('\n') + 1);
+  return Buffer.from(content.replace(/\n>(>*From )/g, '\n$1'), 'latin1');
 }

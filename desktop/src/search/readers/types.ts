@@ -7,6 +7,8 @@ export type SourceFile = {
   displayDirectory: string;
   /** In bytes. */
   size: number;
+  /** The size when the file was last indexed; 0 if it is new. */
+  indexedSize: number;
   /** In epoch milliseconds. */
   modifiedAt: number;
 };
@@ -30,6 +32,8 @@ export type RecordContent = {item?: IndexItem; passMail?: PassMail};
 /** One message, card or note of a file. It is parsed only if its fingerprint is not indexed. */
 export type SourceRecord = {
   fingerprint: string;
+  /** Where a message starts in its mbox. Only a hint, because compaction moves messages. */
+  byteOffset?: number;
   parse(): RecordContent | Promise<RecordContent>;
 };
 
