@@ -1,7 +1,7 @@
 import type {ConnectionType, DiscoveredDesktop, Http} from '../../src/shared/services';
 import {createFakeState, type StateStorage} from './fakeState';
 
-export const CONNECTION_TYPES = {
+const CONNECTION_TYPES = {
   homeWifi: 'local',
   otherWifi: 'local',
   cellular: 'cellular',
@@ -27,10 +27,17 @@ export function createFakeNetworkServices(stateStorage: StateStorage, {backendUr
       : currentNetwork.getValue() === 'homeWifi';
   }
 
+  function assertReachable(url: string) {
+    if (!isReachable(url)) {
+      throw new TypeError('Network request failed');
+    }
+  }
+
   return {
     network: {
       currentNetwork,
       getConnectionType: async () => CONNECTION_TYPES[currentNetwork.getValue()],
+      getNetworkId: async (): Promise<string | null> => currentNetwork.getValue(),
       onChange: (listener: (connectionType: ConnectionType) => void) =>
         currentNetwork.subscribe(name => listener(CONNECTION_TYPES[name])),
     },
@@ -40,10 +47,11 @@ export function createFakeNetworkServices(stateStorage: StateStorage, {backendUr
       async fetch(input: RequestInfo | URL, init?: RequestInit) {
         const url = String(input);
         attemptedRequests.push({url, init});
-        if (!isReachable(url)) {
-          throw new TypeError('Network request failed');
-        }
-        return fetch(url, init);
+        assertReachable(url);
+        const response = await fetch(url, init);
+        // A network that drops during the request loses the response.
+        assertReachable(url);
+        return response;
       },
     },
     discovery: {

@@ -1,5 +1,55 @@
+import {
+  desktopConnectionsReducer,
+  loadPairedDesktops,
+  pairedDesktopsReducer,
+  probeDesktops,
+} from '../../entities/desktop';
+import {
+  entitlementReducer,
+  loadEntitlement,
+  refreshEntitlement,
+  refreshEntitlementIfDue,
+  selectEntitlement,
+} from '../../entities/entitlement';
+import {
+  startSyncListeners,
+  syncTemplates,
+  templateSyncReducer,
+} from '../../features/sync-templates';
+import {addAppListener} from '../../shared/lib';
 import type {AppModule} from './AppModule';
 
-export const desktopReducers = {};
+export const desktopReducers = {
+  desktopConnections: desktopConnectionsReducer,
+  entitlement: entitlementReducer,
+  pairedDesktops: pairedDesktopsReducer,
+  templateSync: templateSyncReducer,
+};
 
-export const desktopModule: AppModule = {};
+export const desktopModule: AppModule = {
+  loadState: () => async dispatch => {
+    await Promise.all([dispatch(loadEntitlement()), dispatch(loadPairedDesktops())]);
+  },
+  startListeners:
+    () =>
+    (dispatch, _getState, {billing, network}) => {
+      billing.onChange(() => dispatch(refreshEntitlement()));
+      network.onChange(() => dispatch(probeDesktops()));
+      dispatch(
+        addAppListener({
+          predicate: (_action, state, previousState) =>
+            selectEntitlement(state).expiresAt !== selectEntitlement(previousState).expiresAt,
+          effect: () => dispatch(probeDesktops()),
+        }),
+      );
+      dispatch(startSyncListeners());
+    },
+  refreshState: () => async dispatch => {
+    // The probes start first, so that every request of this wake-up uses their routes.
+    await Promise.all([
+      dispatch(probeDesktops()),
+      dispatch(syncTemplates()),
+      dispatch(refreshEntitlementIfDue()),
+    ]);
+  },
+};

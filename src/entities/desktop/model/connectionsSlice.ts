@@ -1,0 +1,42 @@
+import type {DesktopStatus} from '@keychime/protocol';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {ConnectionFailure} from './connectionFailure';
+import {selectDesktops} from './pairedDesktopsSlice';
+
+/** `checking` lasts until the first probe ends. A later probe keeps the previous status. */
+export type ConnectionStatus = 'checking' | 'home' | 'relay' | ConnectionFailure;
+
+type Connection = {
+  status: ConnectionStatus;
+  isProbing: boolean;
+  indexing: DesktopStatus['indexing'];
+};
+
+const INITIAL_CONNECTION: Connection = {status: 'checking', isProbing: false, indexing: null};
+
+const initialState: Record<string, Connection> = {};
+
+const slice = createSlice({
+  name: 'desktopConnections',
+  initialState,
+  reducers: {
+    connectionChanged(state, {payload}: PayloadAction<{desktopId: string} & Partial<Connection>>) {
+      const {desktopId, ...fields} = payload;
+      state[desktopId] = {...INITIAL_CONNECTION, ...state[desktopId], ...fields};
+    },
+  },
+});
+
+export const desktopConnectionsReducer = slice.reducer;
+export const {connectionChanged} = slice.actions;
+
+export const isConnected = (status: ConnectionStatus) => status === 'home' || status === 'relay';
+
+export const selectConnection = (state: RootState, desktopId: string) =>
+  state.desktopConnections[desktopId] ?? INITIAL_CONNECTION;
+
+export const selectIsConnected = (state: RootState, desktopId: string) =>
+  isConnected(selectConnection(state, desktopId).status);
+
+export const selectHasConnectedDesktop = (state: RootState) =>
+  selectDesktops(state).some(({id}) => selectIsConnected(state, id));

@@ -1,0 +1,1 @@
+export {getRelayToken, refreshEntitlement} from '../verifyEntitlement';

@@ -1,0 +1,7 @@
+export {
+  entitlementReducer,
+  loadEntitlement,
+  selectEntitlement,
+  selectHasPaidTier,
+} from './entitlementSlice';
+export {refreshEntitlement, refreshEntitlementIfDue, verifyReceipt} from './verifyEntitlement';

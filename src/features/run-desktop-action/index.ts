@@ -1,0 +1,3 @@
+export {ActionError} from './ActionError';
+export {runDesktopAction} from './runDesktopAction';
+export {runTemplateAction} from './runTemplateAction';

@@ -1,0 +1,2 @@
+export {startSyncListeners, syncTemplates, syncWithDesktop} from './syncTemplates';
+export {selectSyncState, templateSyncReducer} from './templateSyncSlice';
