@@ -3,7 +3,7 @@ import {readFileSync} from 'node:fs';
 import YAML from 'yaml';
 import {z} from 'zod';
 import {getErrorMessage, UserError} from '../errors';
-import {decodeText} from '../search/lib/decodeText';
+import {decodeText} from '../lib/decodeText';
 
 /** A key whose entries are all commented out has the value null, and means "not set". */
 function omitNull(_key: unknown, value: unknown): unknown {
