@@ -1,11 +1,11 @@
-import {parseTemplateBody, type Blank, type Template} from '@keychime/protocol';
+import {isValidDateFormat, parseTemplateBody, type Blank, type Template} from '@keychime/protocol';
 import {
   formatCachedValue,
   getValueQuery,
   MAX_CACHE_AGE_MS,
   type CacheValue,
 } from '../../../entities/cached-value';
-import {getBlankLabel, isValidDateFormat} from '../../../entities/template';
+import {getBlankLabel} from '../../../entities/template';
 import {getAppearance, type ThemeName} from '../../../shared/config';
 import type {PasteReadyResult} from './pasteReadyResultSlice';
 
