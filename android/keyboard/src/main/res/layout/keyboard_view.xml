@@ -10,7 +10,7 @@
     <FrameLayout
         android:id="@+id/keyboard_list_frame"
         android:layout_width="match_parent"
-        android:layout_height="@dimen/keyboard_item_height">
+        android:layout_height="0dp">
 
         <ListView
             android:id="@+id/keyboard_list"

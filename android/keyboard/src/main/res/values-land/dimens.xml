@@ -1,5 +1,5 @@
 <resources>
     <dimen name="keyboard_header_height">40dp</dimen>
-    <dimen name="keyboard_item_height">40sp</dimen>
+    <dimen name="keyboard_line_height">10sp</dimen>
     <dimen name="keyboard_key_height">38dp</dimen>
 </resources>

@@ -1,8 +1,8 @@
 <resources>
     <dimen name="keyboard_gutter">16dp</dimen>
     <dimen name="keyboard_header_height">48dp</dimen>
-    <!-- One list item, so it follows the text size. -->
-    <dimen name="keyboard_item_height">68sp</dimen>
+    <!-- A line and not a whole item, because Android 14 scales large sp values less than text. -->
+    <dimen name="keyboard_line_height">17sp</dimen>
     <dimen name="keyboard_key_height">52dp</dimen>
     <dimen name="keyboard_key_inset">3dp</dimen>
     <dimen name="keyboard_card_padding">12dp</dimen>
