@@ -1,1 +1,1 @@
-export const KeyboardScreen = () => null;
+export {KeyboardScreen} from './ui/KeyboardScreen';
