@@ -30,12 +30,27 @@ function applyOutcome(alarm: ScheduledAlarm, outcome: AlarmOutcome): ScheduledAl
   }
 }
 
+/** True if a later audible alarm of the same event also rings, or is snoozed to the same instant. */
+function isSuperseded(alarm: ScheduledAlarm, alarms: ScheduledAlarm[]): boolean {
+  if (alarm.state !== 'ringing' && alarm.state !== 'snoozed') {
+    return false;
+  }
+  return alarms.some(
+    ({eventId, kind, state, fireAt, snoozedUntil}) =>
+      eventId === alarm.eventId &&
+      kind !== 'wrapUp' &&
+      state === alarm.state &&
+      fireAt > alarm.fireAt &&
+      (state === 'ringing' || snoozedUntil === alarm.snoozedUntil),
+  );
+}
+
 /** Applies `outcomes` in order. A stop is final, so applying them again changes nothing. */
 export function applyOutcomes(
   alarms: ScheduledAlarm[],
   outcomes: AlarmOutcome[],
 ): ScheduledAlarm[] {
-  return alarms.map(initialAlarm =>
+  const updatedAlarms = alarms.map(initialAlarm =>
     outcomes.reduce(
       (alarm, outcome) =>
         alarm.state !== 'stopped' && outcome.alarmIds.includes(alarm.id)
@@ -43,6 +58,9 @@ export function applyOutcomes(
           : alarm,
       initialAlarm,
     ),
+  );
+  return updatedAlarms.map(alarm =>
+    isSuperseded(alarm, updatedAlarms) ? {...alarm, state: 'stopped'} : alarm,
   );
 }
 

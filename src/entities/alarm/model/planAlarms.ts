@@ -1,10 +1,10 @@
 import {millisecondsInDay, millisecondsInMinute} from 'date-fns/constants';
 import type {CalendarEvent} from '../../../shared/services';
 import type {AlarmRule} from './alarmRulesSlice';
-import {listOccurrences} from './listOccurrences';
+import {listOccurrences, type Occurrence} from './listOccurrences';
 import {matchHistory} from './matchHistory';
 import type {Pause} from './pause';
-import {planOccurrence, type PlanningContext} from './planOccurrence';
+import {getSkipReason, planOccurrence, type PlanningContext} from './planOccurrence';
 import {
   getRingAt,
   isActive,
@@ -53,40 +53,53 @@ function compareAlarms(left: ScheduledAlarm, right: ScheduledAlarm): number {
   return getRingAt(left) - getRingAt(right) || (left.id < right.id ? -1 : 1);
 }
 
-/** Keeps the nearest pending alarms, and the skipped ones among them or inside the listed days. */
-function applyLimit(alarms: ScheduledAlarm[], now: number): ScheduledAlarm[] {
-  const pendingAlarms = alarms.filter(alarm => isPending(alarm, now));
+/**
+ * Returns an instant by which the limit is reached, so that later alarms need not be created. Each
+ * future timed event that is not skipped and has no history has a pending alarm by its start.
+ */
+function findLimitBound(newOccurrences: Occurrence[], {now, pauses}: PlanningInput): number {
+  const startInstants = newOccurrences
+    .filter(({event}) => !event.isAllDay && event.startAt > now)
+    .filter(occurrence => !getSkipReason(occurrence, occurrence.timing.startAt, pauses))
+    .map(({timing}) => timing.startAt);
   // A typed array sorts natively, without a call into the interpreter for each comparison.
-  const lastRingAt =
-    new Float64Array(pendingAlarms.map(getRingAt)).sort()[MAX_PENDING_ALARM_COUNT - 1] ?? Infinity;
-  const listEndAt = Math.max(lastRingAt, now + (LISTED_DAY_COUNT + 1) * millisecondsInDay);
-  return [
-    ...pendingAlarms
-      .filter(alarm => getRingAt(alarm) <= lastRingAt)
-      .sort(compareAlarms)
-      .slice(0, MAX_PENDING_ALARM_COUNT),
-    ...alarms.filter(alarm => alarm.fireAt <= listEndAt && !isPending(alarm, now)),
-  ];
+  return new Float64Array(startInstants).sort()[MAX_PENDING_ALARM_COUNT - 1] ?? Infinity;
 }
 
-/** Returns the recent and future alarms in ring order. */
+/**
+ * Returns, in ring order, the recent alarms, the nearest 64 pending ones, and the skipped ones at
+ * least up to the last of those and through the listed days.
+ */
 export function planAlarms(input: PlanningInput): ScheduledAlarm[] {
   const {now, alarmRules, pauses, previousAlarms} = input;
-  const context: PlanningContext = {
-    now,
-    pauses,
-    headsUpOffsetsMs: getOffsetsMs(alarmRules, 'headsUp'),
-    wrapUpOffsetsMs: getOffsetsMs(alarmRules, 'wrapUp'),
-  };
   const occurrences = listOccurrences(input);
   const {histories, unmatchedAlarms} = matchHistory(
     previousAlarms.filter(alarm => isRecentHistory(alarm, now)),
     occurrences,
   );
+  const scheduledHorizonAt = findLimitBound(
+    occurrences.filter(occurrence => !histories.has(occurrence)),
+    input,
+  );
+  const context: PlanningContext = {
+    now,
+    pauses,
+    headsUpOffsetsMs: getOffsetsMs(alarmRules, 'headsUp'),
+    wrapUpOffsetsMs: getOffsetsMs(alarmRules, 'wrapUp'),
+    scheduledHorizonAt,
+    skippedHorizonAt: Math.max(
+      scheduledHorizonAt,
+      now + (LISTED_DAY_COUNT + 1) * millisecondsInDay,
+    ),
+  };
 
   const alarms = unmatchedAlarms.map(endOrphanedAlarm);
   for (const occurrence of occurrences) {
     alarms.push(...planOccurrence(occurrence, histories.get(occurrence) ?? [], context));
   }
-  return applyLimit(alarms, now).sort(compareAlarms);
+  alarms.sort(compareAlarms);
+  const excessAlarms = new Set(
+    alarms.filter(alarm => isPending(alarm, now)).slice(MAX_PENDING_ALARM_COUNT),
+  );
+  return alarms.filter(alarm => !excessAlarms.has(alarm));
 }

@@ -14,9 +14,12 @@ export type PlanningContext = {
   /** Ascending, without repeats. */
   headsUpOffsetsMs: number[];
   wrapUpOffsetsMs: number[];
+  /** No alarm of that state is created after these instants. */
+  scheduledHorizonAt: number;
+  skippedHorizonAt: number;
 };
 
-function getSkipReason(
+export function getSkipReason(
   {exclusionReason, copies}: Occurrence,
   ringAt: number,
   pauses: Pause[],
@@ -29,13 +32,11 @@ function getSkipReason(
 }
 
 function createAlarm(
-  occurrence: Occurrence,
+  {event, timing}: Occurrence,
   kind: ScheduledAlarm['kind'],
   fireAt: number,
-  pauses: Pause[],
+  skipReason: SkipReason | undefined,
 ): ScheduledAlarm {
-  const {event, timing} = occurrence;
-  const skipReason = getSkipReason(occurrence, fireAt, pauses);
   return {
     id: createAlarmId(fireAt, kind, event.id),
     eventId: event.id,
@@ -95,9 +96,14 @@ export function planOccurrence(
   const alarms = history.map(alarm => updatePastAlarm(alarm, occurrence, context));
 
   function addAlarm(kind: ScheduledAlarm['kind'], fireAt: number) {
+    if (fireAt <= now || fireAt > context.skippedHorizonAt) {
+      return;
+    }
     // After the clock is set back, an alarm that has already rung is in the future again.
-    if (fireAt > now && !history.some(alarm => alarm.kind === kind && alarm.fireAt === fireAt)) {
-      alarms.push(createAlarm(occurrence, kind, fireAt, pauses));
+    const hasRung = history.some(alarm => alarm.kind === kind && alarm.fireAt === fireAt);
+    const skipReason = getSkipReason(occurrence, fireAt, pauses);
+    if (!hasRung && (skipReason || fireAt <= context.scheduledHorizonAt)) {
+      alarms.push(createAlarm(occurrence, kind, fireAt, skipReason));
     }
   }
 

@@ -1,0 +1,51 @@
+import {readIcsEvents} from '../readIcsEvents';
+
+const OPTIONS = {calendarId: 'work', rangeEndAt: Date.parse('2027-12-31'), timeZone: 'UTC'};
+const DAILY_SERIES = [
+  'DTSTART;TZID=America/New_York:20270313T090000',
+  'DTEND;TZID=America/New_York:20270313T093000',
+  'RRULE:FREQ=DAILY;COUNT=2',
+];
+
+function readEvents(...events: string[][]) {
+  const lines = events.flatMap(properties => [
+    'BEGIN:VEVENT',
+    'UID:a',
+    ...properties,
+    'END:VEVENT',
+  ]);
+  return readIcsEvents(['BEGIN:VCALENDAR', ...lines, 'END:VCALENDAR'].join('\r\n'), OPTIONS);
+}
+
+it('keeps the local time of a series without VTIMEZONE across a daylight saving change', () => {
+  expect(readEvents(DAILY_SERIES)).toMatchObject([
+    {startAt: Date.parse('2027-03-13T14:00Z')},
+    {startAt: Date.parse('2027-03-14T13:00Z')},
+  ]);
+});
+
+it('applies a modified occurrence that precedes its series', () => {
+  const override = [
+    'RECURRENCE-ID;TZID=America/New_York:20270314T090000',
+    'DTSTART:20270314T180000Z',
+  ];
+
+  expect(readEvents(override, DAILY_SERIES)).toMatchObject([
+    {startAt: Date.parse('2027-03-13T14:00Z')},
+    {startAt: Date.parse('2027-03-14T18:00Z')},
+  ]);
+});
+
+it('excludes an occurrence whose EXDATE is a date without VALUE=DATE', () => {
+  expect(readEvents([...DAILY_SERIES, 'EXDATE:20270314'])).toHaveLength(1);
+});
+
+it('converts the exclusive end of an all-day event to an inclusive date', () => {
+  expect(readEvents(['DTSTART;VALUE=DATE:20270701', 'DTEND;VALUE=DATE:20270704'])).toMatchObject([
+    {isAllDay: true, startDate: '2027-07-01', endDate: '2027-07-03'},
+  ]);
+});
+
+it('throws for a calendar without events', () => {
+  expect(() => readEvents()).toThrow('no VEVENT');
+});
