@@ -9,8 +9,8 @@ import {createFakePushChannel} from '../fakes/push';
 
 const nativeServices = createNativeServices();
 const stateStorage = createMemoryStateStorage();
-const push = createFakePushChannel(stateStorage);
-const billing = createFakeBilling(stateStorage, nativeServices.clock, console.info);
+const push = createFakePushChannel({...nativeServices, stateStorage});
+const billing = createFakeBilling({...nativeServices, stateStorage, recordEffect: console.info});
 
 // Calendar changes, boots and alarms still wake the app through the native channel.
 nativeServices.push.onWake(push.triggerWake);

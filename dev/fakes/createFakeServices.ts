@@ -4,7 +4,6 @@ import type {
   KeyValueStorage,
   PlatformViews,
   Services,
-  WalletResult,
 } from '../../src/shared/services';
 import {createFakeAlarmServices} from './alarms';
 import {createFakeBilling} from './billing';
@@ -20,6 +19,7 @@ import {
 } from './storage';
 import {createFakeClipboard, createFakeNotifications, createFakeTemplateHost} from './system';
 import {createFakeTransferServices} from './transfer';
+import {createFakeWallet} from './wallet';
 
 export type FakeServicesOptions = FakePlatformOptions & {
   openDatabase(name: string): KeyValueStorage;
@@ -35,7 +35,7 @@ export function createFakeServices({
   ...platformOptions
 }: FakeServicesOptions) {
   const platform = createFakePlatform(platformOptions);
-  const {stateStorage, clock, recordEffect} = platform;
+  const {stateStorage, recordEffect} = platform;
   const storageCondition = createFakeState<StorageCondition>(
     stateStorage,
     'storageCondition',
@@ -44,12 +44,11 @@ export function createFakeServices({
   const openFallibleDatabase = (name: string) =>
     injectStorageFaults(openDatabase(name), storageCondition);
   const playedEffects: HapticEffect[] = [];
-  const walletResult = createFakeState<WalletResult>(stateStorage, 'walletResult', 'added');
-  const receivedPasses: Uint8Array[] = [];
+  const networkServices = createFakeNetworkServices(stateStorage, http);
 
   const services = {
     ...platform,
-    ...createFakeNetworkServices(stateStorage, http),
+    ...networkServices,
     ...createFakeAlarmServices(platform),
     ...createFakeTransferServices(platform),
     views,
@@ -61,23 +60,15 @@ export function createFakeServices({
     clipboard: createFakeClipboard(),
     notifications: createFakeNotifications(recordEffect),
     templateHost: createFakeTemplateHost(stateStorage),
-    push: createFakePushChannel(stateStorage),
-    billing: createFakeBilling(stateStorage, clock, recordEffect),
+    push: createFakePushChannel({...platform, ...networkServices}),
+    billing: createFakeBilling(platform),
     haptics: {playedEffects, playEffect: (effect: HapticEffect) => playedEffects.push(effect)},
     photoPicker: {pickPhoto: async (): Promise<string | null> => 'file:///cache/photo.jpg'},
     shareSheet: {
       shareMessage: async ({text, imageUris}: {text: string; imageUris: string[]}) =>
         recordEffect(`Shared “${text}” with ${imageUris.length} photo(s)`),
     },
-    wallet: {
-      walletResult,
-      receivedPasses,
-      async addPass(bytes: Uint8Array) {
-        receivedPasses.push(bytes);
-        recordEffect(`The wallet received a pass of ${bytes.length} bytes`);
-        return walletResult.getValue();
-      },
-    },
+    wallet: createFakeWallet(platform),
   };
   return services satisfies Services;
 }

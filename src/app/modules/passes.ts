@@ -1,5 +1,72 @@
+import {shallowEqual} from 'react-redux';
+import {selectDesktops, selectIsConnected} from '../../entities/desktop';
+import {receiptVerificationReducer, retryDeferredVerification} from '../../entities/entitlement';
+import {loadPasses, passListReducer} from '../../entities/pass';
+import {checkPasses, checkReconnectedDesktop, passChecksReducer} from '../../features/check-passes';
+import {
+  loadWakeState,
+  selectWakeInputs,
+  sendWakeAddress,
+  updateWakeRegistration,
+  wakeReducer,
+} from '../../features/register-wake';
+import {addAppListener, logError, type AppThunk} from '../../shared/lib';
 import type {AppModule} from './AppModule';
 
-export const passesReducers = {};
+export const passesReducers = {
+  passChecks: passChecksReducer,
+  passList: passListReducer,
+  receiptVerification: receiptVerificationReducer,
+  wake: wakeReducer,
+};
 
-export const passesModule: AppModule = {};
+function findReconnectedIds(state: RootState, previousState: RootState): string[] {
+  return selectDesktops(state)
+    .map(({id}) => id)
+    .filter(id => selectIsConnected(state, id) && !selectIsConnected(previousState, id));
+}
+
+const publishWakeAddress = (): AppThunk => async dispatch => {
+  await dispatch(updateWakeRegistration());
+  await dispatch(sendWakeAddress());
+};
+
+/** Never rejects. The address is sent last, because the check establishes the connections. */
+const refreshPasses = (): AppThunk => async dispatch => {
+  await Promise.all([dispatch(checkPasses()), dispatch(updateWakeRegistration()).catch(logError)]);
+  await dispatch(sendWakeAddress());
+};
+
+export const passesModule: AppModule = {
+  loadState: () => async dispatch => {
+    await Promise.all([dispatch(loadPasses()), dispatch(loadWakeState())]);
+  },
+  startListeners:
+    () =>
+    (dispatch, _getState, {network}) => {
+      network.onChange(() => {
+        dispatch(retryDeferredVerification());
+        dispatch(refreshPasses());
+      });
+      dispatch(
+        addAppListener({
+          predicate: (_action, state, previousState) =>
+            !shallowEqual(selectWakeInputs(state), selectWakeInputs(previousState)),
+          effect: () => dispatch(publishWakeAddress()),
+        }),
+      );
+      dispatch(
+        addAppListener({
+          predicate: (_action, state, previousState) =>
+            findReconnectedIds(state, previousState).length > 0,
+          effect: (_action, {getState, getOriginalState}) => {
+            findReconnectedIds(getState(), getOriginalState()).forEach(id =>
+              dispatch(checkReconnectedDesktop(id)),
+            );
+            dispatch(sendWakeAddress());
+          },
+        }),
+      );
+    },
+  refreshState: refreshPasses,
+};

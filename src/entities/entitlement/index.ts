@@ -1,7 +1,9 @@
+export {entitlementReducer, loadEntitlement, selectEntitlement} from './entitlementSlice';
+export {useTierStatus} from './useTierStatus';
+export {receiptVerificationReducer, selectVerificationFailure} from './verificationSlice';
 export {
-  entitlementReducer,
-  loadEntitlement,
-  selectEntitlement,
-  selectHasPaidTier,
-} from './entitlementSlice';
-export {refreshEntitlement, refreshEntitlementIfDue, verifyReceipt} from './verifyEntitlement';
+  refreshEntitlement,
+  refreshEntitlementIfDue,
+  retryDeferredVerification,
+  verifyReceipt,
+} from './verifyEntitlement';

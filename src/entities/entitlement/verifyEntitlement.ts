@@ -9,6 +9,7 @@ import {
   selectHasPaidTier,
   storeEntitlement,
 } from './entitlementSlice';
+import {selectVerificationFailure, verificationEnded} from './verificationSlice';
 
 /** The stores renew a subscription during its last day. */
 const RENEWAL_WINDOW_MS = millisecondsInDay;
@@ -17,16 +18,26 @@ const RENEWAL_WINDOW_MS = millisecondsInDay;
 const verificationMutex = new Mutex();
 
 const applyReceipt =
-  (receipt: StoreReceipt): AppThunk<Promise<VerifiedEntitlement>> =>
+  (receipt: StoreReceipt): AppThunk<Promise<VerifiedEntitlement | null>> =>
   async (dispatch, _getState, {http}) => {
-    const entitlement = await getBackendClient(http).verifyEntitlement(receipt);
-    await dispatch(storeEntitlement(entitlement));
-    return entitlement;
+    try {
+      const entitlement = await getBackendClient(http).verifyEntitlement(receipt);
+      await dispatch(storeEntitlement(entitlement));
+      dispatch(verificationEnded({failure: null}));
+      return entitlement;
+    } catch (error) {
+      if (!(error instanceof BackendError)) {
+        logError(error);
+      }
+      const isRejected = error instanceof BackendError && error.code === 'invalidReceipt';
+      dispatch(verificationEnded({failure: isRejected ? 'rejected' : 'deferred'}));
+      return null;
+    }
   };
 
-/** Verifies `receipt` and stores the result. Rejects with a `BackendError` or a storage error. */
+/** Verifies `receipt` and stores the result. After a failure it publishes that and resolves to null. */
 export const verifyReceipt =
-  (receipt: StoreReceipt): AppThunk<Promise<VerifiedEntitlement>> =>
+  (receipt: StoreReceipt): AppThunk<Promise<VerifiedEntitlement | null>> =>
   dispatch =>
     verificationMutex.runExclusive(() => dispatch(applyReceipt(receipt)));
 
@@ -37,15 +48,12 @@ export const refreshEntitlement =
     verificationMutex.runExclusive(async () => {
       // Undefined if the store is unavailable, which is permanent on a phone without one.
       const receipt = await billing.getCurrentReceipt().catch(() => undefined);
-      try {
-        if (receipt) {
-          await dispatch(applyReceipt(receipt));
-        } else if (receipt === null && selectEntitlement(getState()).tier === 'paid') {
-          await dispatch(storeEntitlement(FREE_ENTITLEMENT));
-        }
-      } catch (error) {
-        if (!(error instanceof BackendError)) {
-          logError(error);
+      if (receipt) {
+        await dispatch(applyReceipt(receipt));
+      } else if (receipt === null) {
+        dispatch(verificationEnded({failure: null}));
+        if (selectEntitlement(getState()).tier === 'paid') {
+          await dispatch(storeEntitlement(FREE_ENTITLEMENT)).catch(logError);
         }
       }
     });
@@ -58,6 +66,12 @@ export const refreshEntitlementIfDue =
       await dispatch(refreshEntitlement());
     }
   };
+
+export const retryDeferredVerification = (): AppThunk => async (dispatch, getState) => {
+  if (selectVerificationFailure(getState()) === 'deferred') {
+    await dispatch(refreshEntitlement());
+  }
+};
 
 /** Resolves to null without the paid tier. On the free tier it sends no request. */
 export const getRelayToken =

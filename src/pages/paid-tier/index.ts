@@ -1,1 +1,1 @@
-export const PaidTierScreen = () => null;
+export {PaidTierScreen} from './ui/PaidTierScreen';

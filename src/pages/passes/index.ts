@@ -1,1 +1,1 @@
-export const PassesScreen = () => null;
+export {PassesScreen} from './ui/PassesScreen';

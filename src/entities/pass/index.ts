@@ -1,0 +1,3 @@
+export {formatPassDate, formatPassDateTime} from './lib/formatPassDate';
+export {isUpdatedPass, type Pass} from './model/passList';
+export * from './model/passListSlice';

@@ -1,0 +1,2 @@
+export {checkPasses, checkReconnectedDesktop} from './checkPasses';
+export {passChecksReducer, selectIsCheckingPasses, selectPassCheck} from './passChecksSlice';
