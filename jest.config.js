@@ -9,10 +9,8 @@ const ESM_PACKAGES = [
   'async-mutex',
   'immer',
   'jose',
-  'plist',
   'react-redux',
   'standard-navigation',
-  'yaml',
 ];
 
 module.exports = {
@@ -25,6 +23,8 @@ module.exports = {
       testMatch: ['<rootDir>/{src,dev}/**/*.test.{ts,tsx}'],
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setUpJest.js'],
+      // The entry that Metro uses. The worklets of the CommonJS build capture all of react-native.
+      moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
       transformIgnorePatterns: [`/node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
     },
     '<rootDir>/protocol',
