@@ -10,3 +10,16 @@ export async function pairDesktop(app: PhoneApp, desktop: DesktopControls) {
   await app.pressButton('Pair');
   await expect(app.getText('Studio iMac · at home · encrypted')).toBeVisible();
 }
+
+/** Takes the phone offline once, between the desktop's next effect and its reply. */
+export async function dropNetworkAfterEffect(app: PhoneApp, desktop: DesktopControls) {
+  let effectCount = desktop.listEffects().length;
+  await app.page.route('**/desktop/link', async route => {
+    const response = await route.fetch();
+    if (desktop.listEffects().length > effectCount) {
+      effectCount = Infinity;
+      await app.setNetwork('offline');
+    }
+    await route.fulfill({response});
+  });
+}

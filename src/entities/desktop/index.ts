@@ -3,6 +3,7 @@ export {callDesktop, downloadDesktopFile} from './model/callDesktop';
 export {DesktopUnavailableError, hasLinkErrorCode} from './model/connectionFailure';
 export {
   desktopConnectionsReducer,
+  findReconnectedIds,
   isConnected,
   selectConnection,
   selectHasConnectedDesktop,
@@ -22,3 +23,4 @@ export {
 } from './model/pairedDesktopsSlice';
 export {probeDesktop, probeDesktops} from './model/routeCache';
 export {ConnectionBanner} from './ui/ConnectionBanner';
+export {useLiveConnection} from './ui/useLiveConnection';

@@ -9,7 +9,7 @@ export type ActionRequest = {
 };
 
 /** What the user can do about a failure. */
-type Recovery = {type: 'fill' | 'pair' | 'subscribe'} | {type: 'retry'; request: ActionRequest};
+type Recovery = {type: 'fill' | 'subscribe'} | {type: 'retry'; request: ActionRequest};
 
 /** `message` is written for the user. */
 export class ActionError extends Error {

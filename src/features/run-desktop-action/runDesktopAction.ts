@@ -80,7 +80,7 @@ export const runDesktopAction =
     const candidates = selectCandidates(getState(), actionName);
     const desktop = (await dispatch(findConnectedDesktop(candidates))) ?? candidates[0];
     if (!desktop) {
-      throw new ActionError(t('desktop.action.failures.noDesktop'), {type: 'pair'});
+      throw new ActionError(t('desktop.action.failures.noDesktop'));
     }
     const request = {desktop, actionName, text, requestId: createRequestId()};
     const {status, isProbing} = selectConnection(getState(), desktop.id);

@@ -4,7 +4,7 @@ import {
   callDesktop,
   DesktopUnavailableError,
   selectDesktops,
-  selectIsConnected,
+  findReconnectedIds,
 } from '../../entities/desktop';
 import {selectTemplateRecords, updateTemplates} from '../../entities/template';
 import {addAppListener, logError, type AppThunk} from '../../shared/lib';
@@ -61,6 +61,13 @@ export const syncTemplates = (): AppThunk => async (dispatch, getState) => {
   await Promise.all(selectDesktops(getState()).map(({id}) => dispatch(syncWithDesktop(id))));
 };
 
+/** Omits a desktop that a running sync reconnected, or a sync that keeps failing would restart itself. */
+function findIdsToSync(state: RootState, previousState: RootState): string[] {
+  return findReconnectedIds(state, previousState).filter(
+    id => selectSyncState(state, id).status !== 'syncing',
+  );
+}
+
 export const startSyncListeners = (): AppThunk<void> => dispatch => {
   // Received templates count as a change, which passes them on to the other desktops. The chain ends
   // because a sync of equal libraries writes nothing.
@@ -73,20 +80,9 @@ export const startSyncListeners = (): AppThunk<void> => dispatch => {
   );
   dispatch(
     addAppListener({
-      predicate: (_action, state, previousState) =>
-        findReconnectedIds(state, previousState).length > 0,
+      predicate: (_action, state, previousState) => findIdsToSync(state, previousState).length > 0,
       effect: (_action, {getState, getOriginalState}) =>
-        findReconnectedIds(getState(), getOriginalState()).forEach(id =>
-          dispatch(syncWithDesktop(id)),
-        ),
+        findIdsToSync(getState(), getOriginalState()).forEach(id => dispatch(syncWithDesktop(id))),
     }),
   );
 };
-
-/** Omits a desktop that a running sync reconnected, or a sync that keeps failing would restart itself. */
-function findReconnectedIds(state: RootState, previousState: RootState): string[] {
-  return selectDesktops(state)
-    .map(({id}) => id)
-    .filter(id => selectIsConnected(state, id) && !selectIsConnected(previousState, id))
-    .filter(id => selectSyncState(state, id).status !== 'syncing');
-}

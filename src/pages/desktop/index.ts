@@ -1,1 +1,1 @@
-export const DesktopScreen = () => null;
+export {DesktopScreen} from './ui/DesktopScreen';

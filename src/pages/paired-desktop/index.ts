@@ -1,1 +1,1 @@
-export const PairedDesktopScreen = () => null;
+export {PairedDesktopScreen} from './ui/PairedDesktopScreen';

@@ -1,1 +1,1 @@
-export const PairingScreen = () => null;
+export {PairingScreen} from './ui/PairingScreen';

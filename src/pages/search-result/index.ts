@@ -1,1 +1,1 @@
-export const SearchResultScreen = () => null;
+export {SearchResultScreen} from './ui/SearchResultScreen';

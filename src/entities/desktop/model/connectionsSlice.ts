@@ -40,3 +40,10 @@ export const selectIsConnected = (state: RootState, desktopId: string) =>
 
 export const selectHasConnectedDesktop = (state: RootState) =>
   selectDesktops(state).some(({id}) => selectIsConnected(state, id));
+
+/** Returns the desktops that are connected in `state` and were not in `previousState`. */
+export function findReconnectedIds(state: RootState, previousState: RootState): string[] {
+  return selectDesktops(state)
+    .map(({id}) => id)
+    .filter(id => selectIsConnected(state, id) && !selectIsConnected(previousState, id));
+}

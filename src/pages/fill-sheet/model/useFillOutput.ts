@@ -21,14 +21,21 @@ export function useFillOutput(template: Template, form: FillForm) {
     .map(form.getValue)
     .filter(Boolean);
 
-  /** Runs `output` if every blank is valid. Resolves to whether it ran and succeeded. */
-  async function runOutput(output: () => Promise<void>, failureText: string): Promise<boolean> {
+  /** Returns whether every blank is valid, and otherwise names the first one that is not. */
+  function validateForm(): boolean {
     const invalidBlank = form.validateValues();
     if (invalidBlank) {
       showMessage({
         text: t('fill.incomplete', {label: getBlankLabel(invalidBlank)}),
         isError: true,
       });
+    }
+    return !invalidBlank;
+  }
+
+  /** Runs `output` if every blank is valid. Resolves to whether it ran and succeeded. */
+  async function runOutput(output: () => Promise<void>, failureText: string): Promise<boolean> {
+    if (!validateForm()) {
       return false;
     }
     return runOperation(async () => {
@@ -50,6 +57,8 @@ export function useFillOutput(template: Template, form: FillForm) {
   }
 
   return {
+    text,
+    validateForm,
     hasPhoto: imageUris.length > 0,
     copyMessage,
     shareMessage: () =>

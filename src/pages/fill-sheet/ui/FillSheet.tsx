@@ -13,13 +13,15 @@ import {useFillForm} from '../model/useFillForm';
 import {useFillOutput} from '../model/useFillOutput';
 import {BlankFieldList} from './BlankFieldList';
 import {MessagePreview} from './MessagePreview';
+import {RunOnDesktopButton} from './RunOnDesktopButton';
 
 const MAX_COMPACT_BODY_LENGTH = 200;
 
 type Props = {template: Template; params: RootStackParamList['FillSheet']};
 
-function isCompact({body, blanks}: Template, fontScale: number): boolean {
-  const hasAtMostOneLine = blanks.length <= 1 && blanks.every(blank => blank.type === 'text');
+function isCompact({body, blanks, isAction}: Template, fontScale: number): boolean {
+  const hasAtMostOneLine =
+    blanks.length <= (isAction ? 0 : 1) && blanks.every(blank => blank.type === 'text');
   return hasAtMostOneLine && body.length <= MAX_COMPACT_BODY_LENGTH && fontScale <= 1;
 }
 
@@ -34,6 +36,9 @@ export function FillSheet({template, params}: Props) {
     key => template.blanks.find(blank => blank.key === key) ?? [],
   );
   const filledCount = blanks.filter(form.getValue).length;
+  // Event data never leaves the phone.
+  const actionName =
+    template.isAction && params.origin !== 'event' ? template.desktopAction : undefined;
 
   async function finishWithPasteReady() {
     if (await output.makePasteReady()) {
@@ -72,6 +77,14 @@ export function FillSheet({template, params}: Props) {
             onPress={output.shareMessage}
           />
         )}
+        {actionName ? (
+          <RunOnDesktopButton
+            actionName={actionName}
+            text={output.text}
+            validateForm={output.validateForm}
+            onSuccess={form.markInputUsed}
+          />
+        ) : null}
         <ButtonRow>
           <Button
             variant="secondary"

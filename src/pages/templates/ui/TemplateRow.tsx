@@ -1,6 +1,7 @@
 import type {Template} from '@keychime/protocol';
 import {memo} from 'react';
 import {Keyboard, StyleSheet, View, type AccessibilityActionEvent} from 'react-native';
+import {selectDesktops} from '../../../entities/desktop';
 import {selectHasKeywordConflict, TemplateSummary} from '../../../entities/template';
 import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
@@ -8,6 +9,7 @@ import {useAppSelector} from '../../../shared/lib';
 import {useAppNavigation} from '../../../shared/navigation';
 import {Notice, RowPressable} from '../../../shared/ui';
 import {useFavoriteMoves} from '../model/useFavoriteMoves';
+import {BoltButton} from './BoltButton';
 import {DragHandle} from './DragHandle';
 
 type Props = {template: Template; isDraggable?: boolean; onOpenMenu(template: Template): void};
@@ -15,6 +17,7 @@ type Props = {template: Template; isDraggable?: boolean; onOpenMenu(template: Te
 export const TemplateRow = memo(function TemplateRow({template, isDraggable, onOpenMenu}: Props) {
   const navigation = useAppNavigation();
   const hasKeywordConflict = useAppSelector(state => selectHasKeywordConflict(state, template));
+  const isRunnable = useAppSelector(state => template.isAction && selectDesktops(state).length > 0);
   const openMenu = () => onOpenMenu(template);
   const actions = [
     {label: t('templates.more'), onPress: openMenu},
@@ -38,12 +41,13 @@ export const TemplateRow = memo(function TemplateRow({template, isDraggable, onO
         accessibilityActions={actions.map(({label}) => ({name: label, label}))}
         onAccessibilityAction={runAccessibilityAction}
         style={styles.summary}>
-        <TemplateSummary template={template}>
+        <TemplateSummary template={template} showsBolt={template.isAction && !isRunnable}>
           {hasKeywordConflict && (
             <Notice icon="warning-box" text={t('templates.keywordConflict')} />
           )}
         </TemplateSummary>
       </RowPressable>
+      {isRunnable && <BoltButton template={template} onFill={openFillSheet} />}
       {isDraggable && (
         <DragHandle label={t('templates.reorder', {title: template.title})} onActivate={openMenu} />
       )}

@@ -1,0 +1,1 @@
+export {useOpenOnDesktop} from './useOpenOnDesktop';

@@ -1,0 +1,77 @@
+import type {SearchResult} from '@keychime/protocol';
+import {millisecondsInMinute} from 'date-fns/constants';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
+import {describeDesktopError, type PairedDesktop} from '../../../entities/desktop';
+import {spacing} from '../../../shared/config';
+import {t} from '../../../shared/i18n';
+import {useNow, useRegionalSettings} from '../../../shared/lib';
+import {Banner, Chip, Spinner, useAnnouncement} from '../../../shared/ui';
+import {formatResultDate} from '../model/formatResultDate';
+import type {DesktopSearch} from '../model/useDesktopSearch';
+import {ResultRow} from './ResultRow';
+import {SearchBanners} from './SearchBanners';
+
+type Props = {desktop: PairedDesktop; search: DesktopSearch};
+
+function ListFooter({desktop, search}: Props) {
+  if (search.phase === 'failed') {
+    return (
+      <Banner
+        isError
+        title={t('desktop.search.failedTitle')}
+        message={describeDesktopError(search.error, desktop.name)}>
+        <Chip label={t('common.retry')} onPress={search.retrySearch} />
+      </Banner>
+    );
+  }
+  return search.phase === 'loadingMore' ? <Spinner /> : null;
+}
+
+export function ResultList({desktop, search, placeholder}: Props & {placeholder: ReactElement}) {
+  const {phase, results, nextCursor} = search;
+  const now = useNow(millisecondsInMinute);
+  const regionalSettings = useRegionalSettings();
+  const listRef = useRef<FlatList<SearchResult>>(null);
+  // Until the user expands or collapses a row, the first one is expanded.
+  const [expandedId = results[0]?.id, setExpandedId] = useState<string | null>();
+
+  const countKey = nextCursor ? 'desktop.search.partialResultCount' : 'desktop.search.resultCount';
+  useAnnouncement(phase === 'loaded' ? t(countKey, {count: results.length}) : undefined);
+
+  useEffect(() => {
+    if (phase === 'loading') {
+      setExpandedId(undefined);
+      listRef.current?.scrollToOffset({offset: 0, animated: false});
+    }
+  }, [phase]);
+
+  return (
+    <FlatList
+      ref={listRef}
+      tabIndex={0}
+      data={results}
+      renderItem={({item}) => (
+        <ResultRow
+          desktop={desktop}
+          result={item}
+          dateText={item.date === null ? '' : formatResultDate(item.date, now, regionalSettings)}
+          isExpanded={item.id === expandedId}
+          onExpand={setExpandedId}
+        />
+      )}
+      ListHeaderComponent={<SearchBanners desktop={desktop} />}
+      ListEmptyComponent={placeholder}
+      ListFooterComponent={<ListFooter desktop={desktop} search={search} />}
+      onEndReached={search.loadNextPage}
+      onEndReachedThreshold={1}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg},
+});

@@ -1,0 +1,112 @@
+import {deviceNameSchema, MAX_DEVICE_NAME_LENGTH, type PairingLink} from '@keychime/protocol';
+import {useState} from 'react';
+import {selectDesktop} from '../../../entities/desktop';
+import {t} from '../../../shared/i18n';
+import {useAppSelector} from '../../../shared/lib';
+import {useAppNavigation} from '../../../shared/navigation';
+import {
+  Button,
+  Card,
+  Icon,
+  IconCircle,
+  Illustration,
+  ListRow,
+  Notice,
+  Screen,
+  Stack,
+  TextField,
+} from '../../../shared/ui';
+import {usePairingRequest} from '../model/usePairingRequest';
+import {usePhoneName} from '../model/usePhoneName';
+import {ApprovalStep} from './ApprovalStep';
+import {FailureBanner} from './FailureBanner';
+import {Viewfinder} from './Viewfinder';
+
+type Props = {
+  link: PairingLink;
+  /** True if another app supplied `link`. */
+  isExternalLink: boolean;
+  onScanAgain(): void;
+  onPaired(): void;
+};
+
+export function ConfirmationStep({link, isExternalLink, onScanAgain, onPaired}: Props) {
+  const {desktopName} = link;
+  const navigation = useAppNavigation();
+  const [replacedDesktop] = useState(useAppSelector(state => selectDesktop(state, link.desktopId)));
+  const [phoneName, setPhoneName] = usePhoneName();
+  const [showsNameError, setShowsNameError] = useState(false);
+  const validName = deviceNameSchema.safeParse(phoneName).data;
+  const {isRunning, isAwaitingApproval, failure, startPairing, resetPairing} = usePairingRequest(
+    link,
+    onPaired,
+  );
+  const needsNewCode = failure === 'expired' || failure === 'used' || failure === 'refused';
+  const confirmPairing = () => (validName ? startPairing(validName) : setShowsNameError(true));
+
+  if (isAwaitingApproval) {
+    return (
+      <ApprovalStep
+        desktopName={desktopName}
+        phoneName={phoneName.trim()}
+        onCancel={resetPairing}
+      />
+    );
+  }
+  return (
+    <Screen
+      title={t('desktop.pairing.title')}
+      onBack={navigation.goBack}
+      footer={
+        <>
+          {!needsNewCode && (
+            <Button
+              label={t('desktop.pairing.confirm')}
+              isBusy={isRunning}
+              onPress={confirmPairing}
+            />
+          )}
+          <Button
+            variant={needsNewCode ? 'primary' : 'text'}
+            label={t('desktop.pairing.scanAgain')}
+            onPress={onScanAgain}
+          />
+        </>
+      }>
+      {failure && (
+        <FailureBanner
+          failure={failure}
+          desktopName={desktopName}
+          onSettingsOpened={resetPairing}
+        />
+      )}
+      <Viewfinder>
+        <Illustration name="phone-scan-qr-code-1" color={needsNewCode ? 'outline' : 'foreground'} />
+      </Viewfinder>
+      <Stack>
+        <Card>
+          <ListRow
+            leading={<IconCircle name="monitor" />}
+            title={desktopName}
+            description={t(needsNewCode ? 'desktop.pairing.needsNewCode' : 'desktop.pairing.ready')}
+            trailing={<Icon name={needsNewCode ? 'close' : 'check'} />}
+          />
+          <TextField
+            label={t('desktop.pairing.phoneName')}
+            value={phoneName}
+            error={showsNameError && !validName ? t('desktop.invalidName') : undefined}
+            maxLength={MAX_DEVICE_NAME_LENGTH}
+            readOnly={isRunning || needsNewCode}
+            onChangeText={setPhoneName}
+            onSubmitEditing={confirmPairing}
+          />
+        </Card>
+        {isExternalLink && <Notice icon="warning-box" text={t('desktop.pairing.linkWarning')} />}
+        {replacedDesktop && (
+          <Notice text={t('desktop.pairing.replacementNote', {name: replacedDesktop.name})} />
+        )}
+        <Notice icon="lock" text={t('desktop.pairing.sharingNote', {name: desktopName})} />
+      </Stack>
+    </Screen>
+  );
+}
