@@ -20,7 +20,9 @@ const program = createProgram({
   },
 });
 
-program.parseAsync().catch(error => {
+const args = process.argv.slice(2);
+
+program.parseAsync(args.length > 0 ? args : ['start'], {from: 'user'}).catch(error => {
   console.error(error instanceof UserError ? removeControlCharacters(error.message) : error);
   process.exitCode = 1;
 });

@@ -8,7 +8,7 @@ const HOST = '127.0.0.1';
 type DevDesktopOptions = {dataDirectory: string; backendUrl?: string; licenceKey?: string};
 
 /** `detail` is a file name, or the text that the action received. */
-export type DevDesktopEffect =
+type DevDesktopEffect =
   {type: 'open' | 'reveal'; detail: string} | {type: 'action'; actionName: string; detail: string};
 
 export type DevDesktop = Awaited<ReturnType<typeof startDevDesktop>>;

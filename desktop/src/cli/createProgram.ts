@@ -35,13 +35,11 @@ export function createProgram(options: ProgramOptions): Command {
     terminal,
     callDaemon: createControlClient(getDataDirectory()),
   });
-  const startCompanion = () => runDaemon(terminal, getDataDirectory(), services);
 
-  program.action(startCompanion);
   program
     .command('start')
     .description('run the companion until Ctrl+C (the default); other commands need it running')
-    .action(startCompanion);
+    .action(() => runDaemon(terminal, getDataDirectory(), services));
   program
     .command('status')
     .description('show the addresses, the index, skipped files and the paid tier')

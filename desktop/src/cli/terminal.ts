@@ -35,8 +35,12 @@ export const systemTerminal: Terminal = {
     const {stdin: input, stdout: output} = process;
     const lines = createInterface({input, output, signal, prompt: `${question} [y/N] `});
     lines.prompt();
-    const [answer = ''] = await Promise.race([once(lines, 'line'), once(lines, 'close')]);
+    const [answer] = await Promise.race([once(lines, 'line'), once(lines, 'close')]);
     lines.close();
+    if (answer === undefined) {
+      output.write('\n');
+      return false;
+    }
     return /^y(es)?$/i.test(answer.trim());
   },
 

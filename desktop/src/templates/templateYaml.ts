@@ -23,7 +23,7 @@ const HEADER = `# Save and close this file to apply it. Each {{key}} in the body
 
 `;
 
-const NEW_TEMPLATE_YAML = 'title: \nkeyword: \nbody: |-\n  \nblanks: []\n';
+const NEW_TEMPLATE_YAML = 'title: ""\nkeyword: ""\nbody: |-\n  \nblanks: []\n';
 
 const {shape: blankShape} = blankDraftSchema;
 
@@ -45,7 +45,11 @@ export const templateYamlSchema = z
     blanks: z.array(blankYamlSchema).default([]),
     shareTypes: templateDraftSchema.shape.shareTypes.default([]),
   })
-  .transform((fields): TemplateDraft => ({...fields, isAction: Boolean(fields.desktopAction)}));
+  .transform((fields): TemplateDraft => ({
+    ...fields,
+    keyword: fields.keyword || undefined,
+    isAction: Boolean(fields.desktopAction),
+  }));
 
 /** Without `template`, returns the skeleton of a new one. */
 export function formatTemplateYaml(template?: TemplateDraft): string {
@@ -53,5 +57,18 @@ export function formatTemplateYaml(template?: TemplateDraft): string {
     return HEADER + NEW_TEMPLATE_YAML;
   }
   const {isAction, desktopAction, ...fields} = toTemplateDraft(template);
-  return HEADER + YAML.stringify(isAction ? {...fields, desktopAction} : fields, {lineWidth: 0});
+  const body = new YAML.Scalar(fields.body);
+  // A block scalar can lose leading white space to its indentation.
+  body.type = /^\s/.test(fields.body) ? 'QUOTE_DOUBLE' : 'BLOCK_LITERAL';
+  // Other strings are quoted: in a plain scalar, a typed " #" would start a comment.
+  const yaml = YAML.stringify(
+    {...fields, body, desktopAction: isAction ? desktopAction : undefined},
+    {
+      lineWidth: 0,
+      defaultStringType: 'QUOTE_DOUBLE',
+      defaultKeyType: 'PLAIN',
+      doubleQuotedAsJSON: true,
+    },
+  );
+  return HEADER + yaml;
 }

@@ -31,6 +31,6 @@ export function createCommandLine(dataDirectory: string) {
         services: {effects: createMockEffects(), getNow: () => START_TIME, advertiseService},
         defaultDataDirectory: dataDirectory,
         workingDirectory: dataDirectory,
-      }).parseAsync(args, {from: 'user'}),
+      }).parseAsync(['--data-directory', dataDirectory, ...args], {from: 'user'}),
   };
 }

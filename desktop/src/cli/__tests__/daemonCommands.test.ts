@@ -35,7 +35,7 @@ it('writes a configuration file and names it on the first run', async () => {
   const dataDirectory = path.join(createTestDirectory(), 'data');
   const commandLine = createCommandLine(dataDirectory);
 
-  await commandLine.runCommand();
+  await commandLine.runCommand('start');
 
   const configPath = path.join(dataDirectory, 'config.yaml');
   expect(existsSync(configPath)).toBe(true);

@@ -15,7 +15,7 @@ import {createCommandLine} from './commandLineSupport';
 const DRAFT: TemplateDraft = {
   title: 'Greeting',
   keyword: ';hi',
-  body: '  Hello {{name}}: # 1\n\n',
+  body: 'Hello {{name}}: # 1\n\n',
   blanks: [{key: 'name', label: 'Name', type: 'text', source: 'userName', required: false}],
   shareTypes: ['text'],
   isAction: false,
@@ -46,7 +46,7 @@ it('lists the title and keyword of each template', async () => {
 
 it('changes only the edited property of a template', async () => {
   const {runCommand, editText, listTemplates} = await startWithTemplates([DRAFT]);
-  editText.mockImplementation(text => text.replace('title: Greeting', 'title: Welcome'));
+  editText.mockImplementation(text => text.replace('Greeting', 'Welcome'));
 
   await runCommand('templates', 'edit', ';hi');
 
