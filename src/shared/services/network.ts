@@ -5,6 +5,8 @@ export type ConnectionType = 'local' | 'cellular' | 'offline';
 
 export interface NetworkStatus {
   getConnectionType(): Promise<ConnectionType>;
+  /** A hint that tells most local networks apart without a permission. Null if unknown. */
+  getNetworkId(): Promise<string | null>;
   onChange(listener: (connectionType: ConnectionType) => void): Unsubscribe;
 }
 
