@@ -56,11 +56,13 @@ function openFillSheet(
   input: Pick<RootStackParamList['FillSheet'], 'content' | 'values'>,
 ): void {
   const {template, failureText} = findLinkedTemplate(context.templates, reference);
-  if (template) {
-    context.navigation.push('FillSheet', {...input, templateId: template.id, origin: 'otherApp'});
-  } else {
-    context.showWarning(failureText);
+  if (!template) {
+    return context.showWarning(failureText);
   }
+  // On the Keyboard page the request comes from this app's own practice field.
+  const isPractice = context.navigation.getState().routes.at(-1)?.name === 'Keyboard';
+  const origin = isPractice ? undefined : 'otherApp';
+  context.navigation.push('FillSheet', {...input, templateId: template.id, origin});
 }
 
 function openLink(context: RoutingContext, url: string): void {

@@ -9,6 +9,7 @@ import {
   type TemplateLink,
 } from '../../features/follow-link';
 import {pauseAlarmsForPeriod} from '../../features/pause-alarms';
+import {ActionError, runTemplateAction} from '../../features/run-desktop-action';
 import {rescheduleAlarms} from '../../features/schedule-alarms';
 import {t} from '../../shared/i18n';
 import {logError, type AppThunk} from '../../shared/lib';
@@ -47,7 +48,7 @@ const runPauseLink =
 
 const runActionLink =
   (link: TemplateLink, {url, occurredAt}: AutomationRequest): RequestThunk =>
-  async (_dispatch, getState, {clock}) => {
+  async (dispatch, getState, {clock}) => {
     const {template, failureText} = findLinkedTemplate(selectTemplates(getState()), link.template);
     if (!template) {
       return describeRefusal(failureText);
@@ -55,7 +56,16 @@ const runActionLink =
     if (clock.getNow() - occurredAt > MAX_ACTION_DELAY_MS) {
       return describeRefusal(t('transfer.automation.expired'));
     }
-    return describeScreenRequest(url);
+    try {
+      await dispatch(runTemplateAction({templateId: template.id, content: link.content}));
+      return undefined;
+    } catch (error) {
+      if (!(error instanceof ActionError)) {
+        throw error;
+      }
+      // A tap opens the Fill Sheet, where the user can complete or repeat the action.
+      return {title: template.title, body: error.message, url};
+    }
   };
 
 const runRequest =
@@ -93,7 +103,7 @@ export const runAutomationRequests =
         if (message) {
           // Equal messages replace each other, so a misconfigured app cannot flood the shade.
           await notifications
-            .showNotification({id: `automation:${message.body}`, ...message})
+            .showNotification({id: `automation:${message.url}:${message.body}`, ...message})
             .catch(logError);
         }
       }

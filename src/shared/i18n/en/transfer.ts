@@ -59,7 +59,7 @@ export const transfer = {
     },
     summary_one: '{{count, number}} template to import',
     summary_other: '{{count, number}} templates to import',
-    keywordHint: 'Every keyword starts with ; in Keychime.',
+    keywordHint: 'Every keyword starts with ;',
     actionCount_one: '{{count, number}} has a desktop action.',
     actionCount_other: '{{count, number}} have a desktop action.',
     addOne: 'Add template',
@@ -68,7 +68,7 @@ export const transfer = {
     imported_one: 'Template imported',
     imported_other: '{{count, number}} templates imported',
     nothingNew: 'Nothing new to add',
-    nothingNewMessage: 'You already have every template that this file can give.',
+    nothingNewMessage: 'You already have this file’s templates.',
     noTemplates: 'No templates found',
     noEntries: '“{{fileName}}” has no entries.',
     noUsableEntries: 'No entry in “{{fileName}}” can become a template.',
@@ -109,7 +109,8 @@ export const transfer = {
     unsupportedVersion:
       '“{{fileName}}” comes from a newer Keychime. Update the app, then open it again.',
     invalidEncoding: '“{{fileName}}” is not UTF-8 text. Save it as UTF-8, then open it again.',
-    invalidSyntax: '“{{fileName}}” is damaged or cut short. Export it again.',
+    invalidSyntax:
+      '“{{fileName}}” is cut short or has a stray character, such as an extra comma. Export it again.',
     invalidLine:
       '“{{fileName}}” has a mistake on line {{lineNumber}}. Correct it, or export the file again.',
     unreadable: '“{{fileName}}” could not be read. Download it to this phone, then open it again.',
@@ -157,11 +158,11 @@ export const transfer = {
       },
       controls: {
         title: 'Quick Settings',
-        hint: 'Swipe down twice, tap the pencil and add Keychime’s Templates and Pause tiles.',
+        hint: 'Swipe down twice, tap the pencil and add Keychime’s “Templates” and “Pause 1 hour” tiles.',
       },
       shortcuts: {
         title: 'Home screen',
-        hint: 'Hold the Keychime icon for your favourites and the three pauses.',
+        hint: 'Hold the Keychime icon to write a template or pause alarms.',
       },
     },
     ios: {

@@ -17,7 +17,8 @@ export type BlankRequest = Partial<Omit<BlankDraft, 'key' | 'label'>> & {name: s
 /** Collects the body, blanks and notes of one entry. Throws `SkippedEntryError` at a limit. */
 export class BodyBuilder {
   readonly blanks: BlankDraft[] = [];
-  readonly notes: ImportNote[] = [];
+  /** Keyed by code and detail, so that a repeated macro is noted once. */
+  readonly notes = new Map<string, ImportNote>();
   readonly shareTypes = new Set<ShareType>();
   /** The body with each token written as its key. */
   plainText = '';
@@ -81,9 +82,7 @@ export class BodyBuilder {
   }
 
   addNote(code: ImportNote['code'], detail = ''): void {
-    if (!this.notes.some(note => note.code === code && note.detail === detail)) {
-      this.notes.push({code, detail});
-    }
+    this.notes.set(code + detail, {code, detail});
   }
 
   buildBody(): string {

@@ -49,7 +49,7 @@ function buildTemplate({title, trigger}: Snippet, builder: BodyBuilder): Importe
     blanks: builder.blanks,
     shareTypes: [...builder.shareTypes],
     isAction: false,
-    importNotes: builder.notes.length > 0 ? builder.notes : undefined,
+    importNotes: builder.notes.size > 0 ? [...builder.notes.values()] : undefined,
   };
   if (!template.body || !template.title) {
     throw new SkippedEntryError('emptyBody');

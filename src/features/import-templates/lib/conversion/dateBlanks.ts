@@ -1,6 +1,5 @@
-import {MAX_DAY_OFFSET} from '@keychime/protocol';
+import {DATE_STYLES, isValidDateFormat, MAX_DAY_OFFSET} from '@keychime/protocol';
 import {secondsInDay, secondsInHour, secondsInMinute, secondsInWeek} from 'date-fns/constants';
-import {DATE_STYLES, isValidDateFormat} from '../../../../entities/template/model/formatBlankDate';
 import type {BodyBuilder} from './BodyBuilder';
 import {appendManualBlank} from './commonBlanks';
 

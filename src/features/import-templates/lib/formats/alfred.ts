@@ -4,6 +4,7 @@ import {
   convertSnippets,
   createSnippetLookup,
   INVALID_SNIPPET,
+  parseSnippets,
   type Snippet,
 } from '../conversion/convertSnippets';
 import {bodyTextSchema, optionalTextSchema} from '../conversion/textSchemas';
@@ -38,7 +39,7 @@ function parseSnippet(path: string, bytes: Uint8Array): Snippet {
 
 /** Ignores the collection's keyword prefix and suffix in info.plist, because `;` replaces them. */
 export function parseAlfredArchive(bytes: Uint8Array): ParsedTemplateFile {
-  const snippets = readZipEntries(bytes, SNIPPET_PATH).map(([path, content]) =>
+  const snippets = parseSnippets(readZipEntries(bytes, SNIPPET_PATH), ([path, content]) =>
     parseSnippet(path, content),
   );
   if (snippets.length === 0) {

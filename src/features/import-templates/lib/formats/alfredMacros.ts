@@ -11,7 +11,7 @@ const MACRO_NAME = '(?:iso)?(?:datetime|date|time)|clipboard|cursor|random|snipp
 const MODIFIER = '[.:](?:trim|uppercase|lowercase|capitals|capitalcase|reverse|strip[a-z]+)';
 /** Captures the name, the offsets, the argument and the modifiers. */
 const MACRO_PATTERN = new RegExp(
-  `\\{(${MACRO_NAME})((?: *[+-]\\d+[A-Za-z])*) *(?::([^{}]*?))??((?:${MODIFIER})*)\\}`,
+  `\\{(${MACRO_NAME})((?: *[+-]\\d+[A-Za-z])*) *(?::([^{}]+?))??((?:${MODIFIER}){0,9})\\}`,
   'g',
 );
 

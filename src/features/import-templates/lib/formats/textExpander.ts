@@ -19,8 +19,6 @@ const MAX_HEADER_INDEX = 5;
 
 type ColumnLayout = {trigger: number; text: number; title: number; columnCount: number};
 
-const DEFAULT_LAYOUT: ColumnLayout = {trigger: 0, text: 1, title: 2, columnCount: 3};
-
 const groupSchema = z.object({snippetsTE2: z.array(z.unknown())});
 const snippetSchema = z.object({
   label: optionalTextSchema,
@@ -48,6 +46,13 @@ function parseHeader(row: string[]): ColumnLayout | undefined {
   return layout.trigger >= 0 && layout.text >= 0 ? layout : undefined;
 }
 
+/** A further column is deliberate only if several rows all have it. */
+function getDefaultLayout(rows: string[][]): ColumnLayout {
+  const firstRowLength = rows[0]?.length ?? 0;
+  const isRectangular = rows.length > 2 && rows.every(row => row.length === firstRowLength);
+  return {trigger: 0, text: 1, title: 2, columnCount: isRectangular ? firstRowLength : 3};
+}
+
 function parseRow(row: string[], layout: ColumnLayout): Snippet {
   const snippet = {
     title: row[layout.title] ?? '',
@@ -66,7 +71,7 @@ export function parseTextExpanderCsv(text: string): ParsedTemplateFile {
   const rows = readCsvRows(text);
   const layouts = rows.slice(0, MAX_HEADER_INDEX + 1).map(parseHeader);
   const headerIndex = layouts.findIndex(Boolean);
-  const layout = layouts[headerIndex] ?? DEFAULT_LAYOUT;
+  const layout = layouts[headerIndex] ?? getDefaultLayout(rows);
   const dataRows = rows.filter((_row, index) => index !== headerIndex);
   return convertGroup(parseSnippets(dataRows, row => parseRow(row, layout)));
 }
