@@ -29,6 +29,11 @@ function readBackendUrl(): string | null {
 export const network: NetworkStatus = {
   // The cached state can be stale after the process was suspended.
   getConnectionType: async () => toConnectionType(await NetInfo.refresh()),
+  async getNetworkId() {
+    const state = await NetInfo.fetch();
+    // The SSID needs the location permission, so the /24 prefix of the address is the identifier.
+    return (state.type === 'wifi' && state.details.ipAddress?.replace(/\.\d+$/, '')) || null;
+  },
   onChange(listener) {
     let previousNetworkKey: string | undefined;
     return NetInfo.addEventListener(state => {
