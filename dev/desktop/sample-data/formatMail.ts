@@ -1,4 +1,4 @@
-export type MailAttachment = {fileName: string; mimeType: string; bytes: Uint8Array};
+type MailAttachment = {fileName: string; mimeType: string; bytes: Uint8Array};
 
 export type Mail = {
   from: string;
