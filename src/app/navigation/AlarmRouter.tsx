@@ -1,11 +1,13 @@
 import {CommonActions, useNavigationState} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {Keyboard} from 'react-native';
+import {useStore} from 'react-redux';
 import {selectRingingGroup} from '../../entities/alarm';
-import {takeRunningLateRequest, useOpenRunningLate} from '../../features/act-on-event';
-import {logError, useAppDispatch, useAppSelector} from '../../shared/lib';
+import {selectLateEventTitle, useOpenRunningLate} from '../../features/act-on-event';
+import {logError, useAppSelector} from '../../shared/lib';
 import {useAppNavigation} from '../../shared/navigation';
 import {useServices} from '../../shared/services';
+import {drainEvents} from '../entry/drainEvents';
 
 function useRingingRoute() {
   const navigation = useAppNavigation();
@@ -27,20 +29,22 @@ function useRingingRoute() {
 }
 
 function useRunningLateRoute() {
-  const dispatch = useAppDispatch();
-  const {nativeEvents} = useServices();
+  const store = useStore<RootState>();
+  const {nativeEvents, clock} = useServices();
   const openRunningLate = useOpenRunningLate();
 
   useEffect(() => {
     async function handleRequests() {
-      const eventTitle = await dispatch(takeRunningLateRequest());
-      if (eventTitle !== undefined) {
+      const request = (await drainEvents(nativeEvents, ['runningLateRequested'])).pop();
+      const eventTitle =
+        request && selectLateEventTitle(store.getState(), request.alarmIds, clock.getNow());
+      if (eventTitle) {
         openRunningLate(eventTitle);
       }
     }
     handleRequests().catch(logError);
     return nativeEvents.onEventQueued(() => handleRequests().catch(logError));
-  }, [dispatch, nativeEvents, openRunningLate]);
+  }, [clock, nativeEvents, openRunningLate, store]);
 }
 
 /** Keeps Alarm Ringing open while a group rings, and serves "Running late" from the native screen. */

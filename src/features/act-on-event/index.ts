@@ -1,3 +1,3 @@
-export {takeRunningLateRequest} from './takeRunningLateRequest';
+export {selectLateEventTitle} from './selectLateEventTitle';
 export {useJoinMeeting} from './useJoinMeeting';
 export {useOpenRunningLate} from './useOpenRunningLate';

@@ -16,6 +16,8 @@ export const SKIP_REASONS = [
 export const MAX_PENDING_ALARM_COUNT = 64;
 export const LISTED_DAY_COUNT = 7;
 export const SNOOZE_MINUTES = [1, 5, 10];
+/** Lets an alarm at the start of a very short event ring for long enough to be heard. */
+export const MIN_RING_DURATION_MS = 5 * millisecondsInMinute;
 
 export type SkipReason = (typeof SKIP_REASONS)[number];
 
@@ -49,6 +51,11 @@ export function parseFireAt(alarmId: string): number {
 /** Returns the instant of the next or most recent ring. */
 export function getRingAt(alarm: Pick<ScheduledAlarm, 'fireAt' | 'snoozedUntil'>): number {
   return alarm.snoozedUntil ?? alarm.fireAt;
+}
+
+/** Returns the instant at which an unanswered alarm becomes a missed-alarm notification. */
+export function getExpiresAt({eventStartAt, eventEndAt}: ScheduledAlarm): number {
+  return Math.max(eventEndAt, eventStartAt + MIN_RING_DURATION_MS);
 }
 
 export function isPending(alarm: ScheduledAlarm, now: number): boolean {

@@ -49,15 +49,19 @@ export function EventLine({time, title, isDimmed = false, trailing, children}: P
 }
 
 export function DayHeading({label}: {label: string}) {
-  return (
-    <Text
-      role="heading"
-      aria-label={label}
-      variant="metadata"
-      color="textSecondary"
-      style={styles.dayHeading}>
-      {`── ${label} ──`}
+  const rule = (
+    <Text aria-hidden variant="metadata" color="textSecondary">
+      ──
     </Text>
+  );
+  return (
+    <View style={styles.dayHeading}>
+      {rule}
+      <Text role="heading" variant="metadata" color="textSecondary" style={styles.dayLabel}>
+        {label}
+      </Text>
+      {rule}
+    </View>
   );
 }
 
@@ -68,5 +72,12 @@ const styles = StyleSheet.create({
   content: {gap: spacing.xs},
   flexible: {flex: 1},
   title: {maxWidth: '100%'},
-  dayHeading: {paddingTop: spacing.lg, paddingBottom: spacing.xs},
+  dayLabel: {flexShrink: 1},
+  dayHeading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
 });

@@ -1,11 +1,13 @@
-import {millisecondsInMinute} from 'date-fns/constants';
-import {groupByKey, isActive, type ScheduledAlarm} from '../../../entities/alarm';
+import {
+  getExpiresAt,
+  groupByKey,
+  isActive,
+  MIN_RING_DURATION_MS,
+  type ScheduledAlarm,
+} from '../../../entities/alarm';
 import {findJoinUrl, formatEventDetail, formatEventTitle} from '../../../entities/calendar';
 import {t} from '../../../shared/i18n';
 import type {AlarmGroup, CalendarEvent, RegionalSettings} from '../../../shared/services';
-
-/** Lets an alarm at the start of a very short event ring for long enough to be heard. */
-const MIN_RING_DURATION_MS = 5 * millisecondsInMinute;
 
 /** The most urgent alarm of a group gives the group its label and its countdown. */
 const KIND_RANKS = {start: 0, headsUp: 1, allDay: 2, wrapUp: 3};
@@ -19,10 +21,6 @@ function getCountdown({kind, eventStartAt, eventEndAt}: ScheduledAlarm): AlarmGr
     return {label: t('alarms.ringing.startsIn'), targetAt: eventStartAt};
   }
   return kind === 'wrapUp' ? {label: t('alarms.ringing.endsIn'), targetAt: eventEndAt} : undefined;
-}
-
-function getExpiresAt({eventStartAt, eventEndAt}: ScheduledAlarm): number {
-  return Math.max(eventEndAt, eventStartAt + MIN_RING_DURATION_MS);
 }
 
 /** Combines the active alarms that have the same `fireAt`. */

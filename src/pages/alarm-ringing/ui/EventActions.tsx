@@ -19,8 +19,10 @@ export function EventActions({group, stopAlarm}: Props) {
   const joinMeeting = useJoinMeeting();
   const openRunningLate = useOpenRunningLate();
   const events = useAppSelector(state => selectEventsOfAlarms(state, group.alarmIds), shallowEqual);
-  // The plan that follows a pause no longer contains the group, which silences it.
-  const pauseItems = usePauseMenuItems(events);
+  const pauseItems = usePauseMenuItems(events).map(item => ({
+    ...item,
+    onPress: () => stopThenRun(item.onPress),
+  }));
   const [isPauseMenuOpen, setIsPauseMenuOpen] = useState(false);
   const {joinUrl} = group;
 

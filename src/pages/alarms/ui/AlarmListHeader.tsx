@@ -51,7 +51,7 @@ export function AlarmListHeader({nextAlarm, lastAlarm, runningPauses, hasEvents,
         </Card>
       )}
       <View>
-        {nextAlarm && !isAllPaused && <PauseAllChips />}
+        {hasEvents && !isAllPaused && <PauseAllChips />}
         {runningPauses.map(pause => (
           <PauseRow
             key={pause.seriesId ?? pause.eventId ?? pause.scope}

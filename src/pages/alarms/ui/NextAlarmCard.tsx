@@ -1,6 +1,11 @@
 import {millisecondsInSecond} from 'date-fns/constants';
 import {StyleSheet, View} from 'react-native';
-import {formatDuration, getRingAt, type ScheduledAlarm} from '../../../entities/alarm';
+import {
+  formatDuration,
+  getRingAt,
+  selectSchedule,
+  type ScheduledAlarm,
+} from '../../../entities/alarm';
 import {
   formatDayLabel,
   formatEventTitle,
@@ -49,7 +54,13 @@ export function NextAlarmCard({alarm, today, ringsWhenSilent}: Props) {
   const calendarTitle = useAppSelector(state => selectCalendarTitle(state, alarm.eventId));
   const ringAt = getRingAt(alarm);
   const date = toLocalDate(ringAt, regionalSettings.timeZone);
-  const isVibrateOnly = alarm.kind === 'wrapUp';
+  const {groups, isPlanRefused} = useAppSelector(selectSchedule);
+  const group = groups.find(({alarmIds}) => alarmIds.includes(alarm.id));
+  const {
+    title = formatEventTitle(alarm.eventTitle),
+    isVibrateOnly = false,
+    events = [],
+  } = group ?? {};
 
   return (
     <Card accessible>
@@ -63,16 +74,17 @@ export function NextAlarmCard({alarm, today, ringsWhenSilent}: Props) {
         {formatTime(ringAt, regionalSettings)}
       </Text>
       <Text variant="rowTitle" numberOfLines={3}>
-        {formatEventTitle(alarm.eventTitle)}
+        {title}
       </Text>
       <Text variant="metadata" color="textSecondary">
         {joinDetails([
           date !== today && formatDayLabel(date, today, regionalSettings.locale),
-          describeTiming(alarm),
-          calendarTitle,
+          ...(events.length > 1
+            ? [t('agenda.eventCount', {count: events.length})]
+            : [describeTiming(alarm), calendarTitle]),
         ])}
       </Text>
-      {(isVibrateOnly || ringsWhenSilent) && (
+      {!isPlanRefused && (isVibrateOnly || ringsWhenSilent) && (
         <View style={styles.soundLine}>
           <Icon name={isVibrateOnly ? 'vibrate' : 'check'} size={18} />
           <Text variant="label" style={styles.soundText}>

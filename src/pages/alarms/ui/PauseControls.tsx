@@ -1,4 +1,3 @@
-import {StyleSheet} from 'react-native';
 import {
   getRingAt,
   isSkippedByPause,
@@ -16,26 +15,30 @@ import {pauseAlarmsForPeriod} from '../../../features/pause-alarms';
 import {t} from '../../../shared/i18n';
 import {useAppDispatch, useAppSelector, useRegionalSettings} from '../../../shared/lib';
 import {useServices} from '../../../shared/services';
-import {Chip, ChipGroup, ListRow, Text, useErrorReporting} from '../../../shared/ui';
+import {Chip, ChipGroup, ListRow, SplitRow, Text, useErrorReporting} from '../../../shared/ui';
 
 export function PauseAllChips() {
   const dispatch = useAppDispatch();
   const reportErrors = useErrorReporting();
   const {clock} = useServices();
   return (
-    <ChipGroup>
-      <Text variant="metadata" color="textSecondary" style={styles.label}>
+    <SplitRow gap="sm">
+      <Text variant="metadata" color="textSecondary">
         {t('alarms.pause.all')}
       </Text>
-      {(['hour', 'evening'] as const).map(period => (
-        <Chip
-          key={period}
-          label={t(`alarms.pause.${period}`)}
-          accessibilityLabel={`${t('alarms.pause.all')} ${t(`alarms.pause.${period}`)}`}
-          onPress={() => reportErrors(() => dispatch(pauseAlarmsForPeriod(period, clock.getNow())))}
-        />
-      ))}
-    </ChipGroup>
+      <ChipGroup>
+        {(['hour', 'evening'] as const).map(period => (
+          <Chip
+            key={period}
+            label={t(`alarms.pause.${period}`)}
+            accessibilityLabel={`${t('alarms.pause.all')} ${t(`alarms.pause.${period}`)}`}
+            onPress={() =>
+              reportErrors(() => dispatch(pauseAlarmsForPeriod(period, clock.getNow())))
+            }
+          />
+        ))}
+      </ChipGroup>
+    </SplitRow>
   );
 }
 
@@ -73,5 +76,3 @@ export function PauseRow({pause, today}: {pause: Pause; today: string}) {
     />
   );
 }
-
-const styles = StyleSheet.create({label: {flexGrow: 1}});
