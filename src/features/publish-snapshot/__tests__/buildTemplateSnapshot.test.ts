@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import expectedSnapshot from '../../../../test/cases/template-snapshot.json';
+import {buildBlank} from '../../../../test/templateBuilders';
 import {buildTemplateSnapshot, type SnapshotInput} from '../model/buildTemplateSnapshot';
 import {serializeSnapshot} from '../model/serializeSnapshot';
-import {createBlank, createInput, createStoredTemplate} from './snapshotFixtures';
+import {createInput, createStoredTemplate} from './snapshotFixtures';
 
 const FAVORITES = [
   createStoredTemplate('late', {
@@ -10,11 +11,10 @@ const FAVORITES = [
     keyword: ';late',
     body: 'Hi {{name}}, {{minutes}} min late.',
     blanks: [
-      createBlank('name', {label: 'Name'}),
-      createBlank('minutes', {
+      buildBlank('name', {label: 'Name', required: false}),
+      buildBlank('minutes', {
         label: 'Minutes',
         type: 'choice',
-        required: true,
         options: ['5', '10'],
       }),
     ],
@@ -23,7 +23,7 @@ const FAVORITES = [
     title: 'Signature',
     keyword: ';sig',
     body: 'Best regards, {{me}}',
-    blanks: [createBlank('me', {source: 'userName'})],
+    blanks: [buildBlank('me', {source: 'userName'})],
   }),
 ].map(template => ({...template, isFavorite: true}));
 
@@ -31,14 +31,14 @@ const OTHER_TEMPLATES = [
   createStoredTemplate('cafe', {
     title: 'Café order',
     body: 'One {{drink}}',
-    blanks: [createBlank('drink', {label: 'Drink', defaultValue: 'espresso'})],
+    blanks: [buildBlank('drink', {label: 'Drink', defaultValue: 'espresso'})],
   }),
   createStoredTemplate('due', {
     title: 'Due date',
     keyword: ';due',
     body: 'Due {{day}}',
     blanks: [
-      createBlank('day', {
+      buildBlank('day', {
         label: 'Day',
         type: 'date',
         source: 'today',
@@ -56,14 +56,14 @@ const OTHER_TEMPLATES = [
     title: 'Read later',
     keyword: ';link',
     body: 'Read {{url}}',
-    blanks: [createBlank('url', {label: 'Link', source: 'clipboard'})],
+    blanks: [buildBlank('url', {label: 'Link', source: 'clipboard'})],
     shareTypes: ['link'],
   }),
   createStoredTemplate('weather', {
     title: 'Weather',
     keyword: ';wx',
     body: 'It is {{sky}}',
-    blanks: [createBlank('sky', {label: 'Weather', type: 'weather', location: 'Lisbon'})],
+    blanks: [buildBlank('sky', {label: 'Weather', type: 'weather', location: 'Lisbon'})],
   }),
   createStoredTemplate('yesterday', {title: 'Yesterday', keyword: ';igår', body: 'I går'}),
 ];
@@ -88,7 +88,7 @@ it('produces the snapshot that the Kotlin and Swift suites read', () => {
 
 it('omits a date format that the native formatters would reject', () => {
   const template = createStoredTemplate('id', {
-    blanks: [createBlank('day', {dateFormat: 'YYYY-jj'})],
+    blanks: [buildBlank('day', {dateFormat: 'YYYY-jj'})],
   });
 
   expect(buildJson({templates: [template]})).not.toContain('dateFormat');
@@ -96,7 +96,7 @@ it('omits a date format that the native formatters would reject', () => {
 
 it('omits the cached value of another location', () => {
   const template = createStoredTemplate('id', {
-    blanks: [createBlank('sky', {type: 'weather', location: 'Oslo'})],
+    blanks: [buildBlank('sky', {type: 'weather', location: 'Oslo'})],
   });
 
   expect(buildJson({templates: [template], cachedValues: [LISBON_WEATHER]})).not.toContain(

@@ -2,10 +2,10 @@ import {waitFor} from '@testing-library/react-native';
 import {Mutex} from 'async-mutex';
 import {minutesToMilliseconds} from 'date-fns/minutesToMilliseconds';
 import {startTestApp} from '../../../../test/renderApp';
+import {buildDraft} from '../../../../test/templateBuilders';
 import {updateSettings} from '../../../entities/settings';
 import {addTemplates} from '../../../entities/template';
 import {offerResultToKeyboard, refreshSnapshot} from '../model/publishSnapshot';
-import {createDraft} from './snapshotFixtures';
 
 const RESULT = {templateId: 'late', text: 'Hi Priya'};
 
@@ -13,7 +13,7 @@ describe('publishing', () => {
   it('publishes added templates in display order', async () => {
     const {store, services} = await startTestApp();
 
-    await store.dispatch(addTemplates([createDraft({title: 'Zoo'}), createDraft({title: 'Art'})]));
+    await store.dispatch(addTemplates([buildDraft({title: 'Zoo'}), buildDraft({title: 'Art'})]));
 
     await waitFor(() =>
       expect(services.templateHost.getSnapshot()).toMatchObject({

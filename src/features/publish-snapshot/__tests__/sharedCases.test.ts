@@ -3,14 +3,15 @@ import {blankDraftSchema, getTokenKeys} from '@keychime/protocol';
 import {z} from 'zod';
 import renderCases from '../../../../test/cases/render.json';
 import sourceValueCases from '../../../../test/cases/source-value.json';
+import {buildBlank} from '../../../../test/templateBuilders';
 import {getSourceValue, renderTemplate} from '../../../entities/template';
 import {buildTemplateSnapshot} from '../model/buildTemplateSnapshot';
-import {createBlank, createInput, createStoredTemplate} from './snapshotFixtures';
+import {createInput, createStoredTemplate} from './snapshotFixtures';
 
 describe.each(renderCases)('render: $name', ({body, segments, photoKeys, values, expectedText}) => {
   it('renders the body as expectedText', () => {
     const blanks = getTokenKeys(body).map(key =>
-      createBlank(key, {type: new Set(photoKeys).has(key) ? 'photo' : 'text'}),
+      buildBlank(key, {type: new Set(photoKeys).has(key) ? 'photo' : 'text'}),
     );
     const valueEntries = Object.entries(z.record(z.string(), z.string()).parse(values));
 
@@ -27,7 +28,7 @@ describe.each(renderCases)('render: $name', ({body, segments, photoKeys, values,
 it.each(sourceValueCases)(
   'source value: $name',
   ({blank, now, timeZone, locale, clipboardText = '', expectedValue}) => {
-    const draft = blankDraftSchema.parse({...createBlank('key'), ...blank});
+    const draft = blankDraftSchema.parse({...buildBlank('key'), ...blank});
     const regionalSettings = {locale, timeZone, is24HourClock: true};
 
     const value = getSourceValue(draft, {

@@ -1,15 +1,14 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createTestServices, renderApp, startTestApp} from '../../../../test/renderApp';
+import {pressControl} from '../../../../test/screenActions';
+import {buildDraft} from '../../../../test/templateBuilders';
 import {addTemplates} from '../../../entities/template';
 
 async function openKeyboardScreen(app?: Parameters<typeof renderApp>[0]) {
   await renderApp(app);
-  await fireEvent.press(screen.getByRole('tab', {name: 'Settings'}));
-  await fireEvent.press(await screen.findByRole('button', {name: /^Keyboard/}));
+  await pressControl('Settings', 'tab');
+  await pressControl(/^Keyboard/);
 }
-
-const pressOpenSettings = async () =>
-  fireEvent.press(await screen.findByRole('button', {name: 'Open keyboard settings'}));
 
 it.each([
   {platform: 'android', expectedStep: /same warning for every keyboard/},
@@ -30,7 +29,7 @@ it.each([
 it('replaces the steps with the practice field after the keyboard is enabled in the system settings', async () => {
   await openKeyboardScreen();
 
-  await pressOpenSettings();
+  await pressControl('Open keyboard settings');
 
   expect(await screen.findByLabelText('Try it here')).toBeOnTheScreen();
   expect(screen.queryByRole('heading', {name: 'Turn it on'})).toBeNull();
@@ -39,18 +38,7 @@ it('replaces the steps with the practice field after the keyboard is enabled in 
 it('suggests an existing keyword in the practice field', async () => {
   const app = await startTestApp();
   app.services.permissions.setStatus('keyboard', 'granted');
-  await app.store.dispatch(
-    addTemplates([
-      {
-        title: 'Address',
-        keyword: ';addr',
-        body: 'Bristol',
-        blanks: [],
-        shareTypes: [],
-        isAction: false,
-      },
-    ]),
-  );
+  await app.store.dispatch(addTemplates([buildDraft({keyword: ';addr'})]));
 
   await openKeyboardScreen(app);
 
@@ -63,7 +51,7 @@ it('shows an error when the system settings fail to open', async () => {
   const errorLog = jest.spyOn(console, 'error').mockImplementation();
   await openKeyboardScreen(app);
 
-  await pressOpenSettings();
+  await pressControl('Open keyboard settings');
 
   expect(await screen.findByText(/Could not open the settings/)).toBeOnTheScreen();
   errorLog.mockRestore();

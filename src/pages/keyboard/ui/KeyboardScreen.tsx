@@ -4,7 +4,7 @@ import {t} from '../../../shared/i18n';
 import {usePermission} from '../../../shared/lib';
 import type {ScreenProps} from '../../../shared/navigation';
 import {useServices} from '../../../shared/services';
-import {Button, Notice, Screen, useErrorReporting} from '../../../shared/ui';
+import {Button, Notice, Screen, Stack, useErrorReporting} from '../../../shared/ui';
 import {PracticeField} from './PracticeField';
 import {StatusCard} from './StatusCard';
 import {StepList} from './StepList';
@@ -14,26 +14,25 @@ export function KeyboardScreen({navigation}: ScreenProps<'Keyboard'>) {
   const {status} = usePermission('keyboard');
   const runOperation = useErrorReporting();
   const isEnabled = status === 'granted';
+  const isDisabled = status !== null && !isEnabled;
+  const settingsButton = (
+    <Button
+      variant={isEnabled ? 'secondary' : 'primary'}
+      icon="external-link"
+      label={t('keyboard.openSettings')}
+      onPress={() =>
+        runOperation(() => permissions.openSettings('keyboard'), t('keyboard.openSettingsFailed'))
+      }
+    />
+  );
 
   return (
     <Screen
       title={t('keyboard.title')}
       onBack={navigation.goBack}
-      footer={
-        <Button
-          variant={isEnabled ? 'secondary' : 'primary'}
-          icon="external-link"
-          label={t('keyboard.openSettings')}
-          onPress={() =>
-            runOperation(
-              () => permissions.openSettings('keyboard'),
-              t('keyboard.openSettingsFailed'),
-            )
-          }
-        />
-      }>
+      footer={isDisabled && settingsButton}>
       {status && <StatusCard isEnabled={isEnabled} />}
-      {status && !isEnabled && (
+      {isDisabled && (
         <StepList
           title={t('keyboard.enableTitle')}
           steps={t(`keyboard.enableSteps.${device.platform}`, {returnObjects: true})}
@@ -53,9 +52,11 @@ export function KeyboardScreen({navigation}: ScreenProps<'Keyboard'>) {
           t('keyboard.usageSteps.fillBlanks'),
         ]}
       />
-      <View style={styles.section}>
+      <Stack gap="gutter" style={styles.section}>
         <Notice icon="lock" text={t('settings.privacy.keyboard.description')} />
-      </View>
+        {/* A footer would stay above the keyboard and cover the practice field on a small phone. */}
+        {isEnabled && settingsButton}
+      </Stack>
     </Screen>
   );
 }
