@@ -3,6 +3,7 @@
     <string name="content_unreadable">Keychime couldn’t read that. Try sharing it again.</string>
 
     <string name="channel_ringing">Ringing alarms</string>
+    <string name="channel_ringing_fallback">Backup alarm sound</string>
     <string name="channel_snooze">Snoozed alarms</string>
     <string name="channel_countdown">Event countdown</string>
     <string name="channel_missed_alarm">Missed alarms</string>
