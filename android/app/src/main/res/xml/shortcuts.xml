@@ -38,7 +38,7 @@
         </intent>
     </capability>
 
-    <!-- Launcher shortcuts, which are also voice features. -->
+    <!-- A launcher shortcut that is also a voice feature. -->
     <shortcut
         android:icon="@mipmap/ic_launcher"
         android:shortcutId="new-template"
@@ -54,10 +54,53 @@
         </capability-binding>
     </shortcut>
 
+    <!-- Launcher shortcuts only. -->
     <shortcut
         android:icon="@mipmap/ic_launcher"
         android:shortcutId="pause-hour"
         android:shortcutLongLabel="@string/pause_hour_long"
+        android:shortcutShortLabel="@string/pause_hour_short">
+        <intent
+            android:action="android.intent.action.VIEW"
+            android:targetClass="app.keychime.entry.PauseActivity"
+            android:targetPackage="app.keychime">
+            <extra android:name="period" android:value="hour" />
+        </intent>
+    </shortcut>
+
+    <shortcut
+        android:icon="@mipmap/ic_launcher"
+        android:shortcutId="pause-evening"
+        android:shortcutLongLabel="@string/pause_evening_long"
+        android:shortcutShortLabel="@string/pause_evening_short">
+        <intent
+            android:action="android.intent.action.VIEW"
+            android:targetClass="app.keychime.entry.PauseActivity"
+            android:targetPackage="app.keychime">
+            <extra android:name="period" android:value="evening" />
+        </intent>
+    </shortcut>
+
+    <shortcut
+        android:icon="@mipmap/ic_launcher"
+        android:shortcutId="pause-next-event"
+        android:shortcutLongLabel="@string/pause_next_event_long"
+        android:shortcutShortLabel="@string/pause_next_event_short">
+        <intent
+            android:action="android.intent.action.VIEW"
+            android:targetClass="app.keychime.entry.PauseActivity"
+            android:targetPackage="app.keychime">
+            <extra android:name="period" android:value="nextEvent" />
+        </intent>
+    </shortcut>
+
+    <!--
+        Voice features, disabled to keep them out of the launcher. An assistant needs an exported
+        activity, so these open a link, which asks for confirmation.
+    -->
+    <shortcut
+        android:enabled="false"
+        android:shortcutId="voice-pause-hour"
         android:shortcutShortLabel="@string/pause_hour_short">
         <intent
             android:action="android.intent.action.VIEW"
@@ -70,9 +113,8 @@
     </shortcut>
 
     <shortcut
-        android:icon="@mipmap/ic_launcher"
-        android:shortcutId="pause-evening"
-        android:shortcutLongLabel="@string/pause_evening_long"
+        android:enabled="false"
+        android:shortcutId="voice-pause-evening"
         android:shortcutShortLabel="@string/pause_evening_short">
         <intent
             android:action="android.intent.action.VIEW"
@@ -85,9 +127,8 @@
     </shortcut>
 
     <shortcut
-        android:icon="@mipmap/ic_launcher"
-        android:shortcutId="pause-next-event"
-        android:shortcutLongLabel="@string/pause_next_event_long"
+        android:enabled="false"
+        android:shortcutId="voice-pause-next-event"
         android:shortcutShortLabel="@string/pause_next_event_short">
         <intent
             android:action="android.intent.action.VIEW"
@@ -99,7 +140,7 @@
         </capability-binding>
     </shortcut>
 
-    <!-- Voice features only. The shortcut id becomes the parameter "feature". -->
+    <!-- Voice features without an intent. The shortcut id becomes the parameter "feature". -->
     <shortcut android:shortcutId="alarms" android:shortcutShortLabel="@string/feature_alarms">
         <capability-binding android:key="actions.intent.OPEN_APP_FEATURE">
             <parameter-binding android:key="feature" android:value="@string/feature_alarms" />
