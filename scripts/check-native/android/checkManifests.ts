@@ -19,6 +19,7 @@ function checkManifest(gradleModule: GradleModule, namespace: string): string[] 
   const classNames = readKotlinSources(gradleModule).flatMap(getComponentClassNames);
   const declaredNames = readXmlElements(manifestPath)
     .filter(element => COMPONENT_TAG_NAMES.includes(element.tagName))
+    .filter(element => element.attributes['tools:node'] !== 'remove')
     .flatMap(element => element.attributes['android:name'] ?? [])
     .map(name => (name.startsWith('.') ? namespace + name : name));
 
