@@ -14,7 +14,10 @@ function describeSinglePass(pass: Pass, now: number, settings: RegionalSettings)
   const summary =
     pass.relevantAt === null
       ? pass.title
-      : `${pass.title} · ${formatPassDateTime(pass.relevantAt, now, settings)}`;
+      : t('passes.notification.datedSummary', {
+          title: pass.title,
+          dateTime: formatPassDateTime(pass.relevantAt, now, settings),
+        });
   return {
     title: t(`passes.notification.${titleKey}`, {kind: t(`passes.kinds.${pass.kind}`)}),
     body: t('passes.notification.body', {summary}),

@@ -34,7 +34,7 @@ export function usePurchase() {
     }
   }
 
-  const purchaseSubscription = (period: BillingPeriod) =>
+  function purchaseSubscription(period: BillingPeriod): void {
     runOperation(
       'purchase',
       billing.purchase(period).then(
@@ -42,8 +42,9 @@ export function usePurchase() {
         () => 'refused',
       ),
     );
+  }
 
-  const restorePurchase = () =>
+  function restorePurchase(): void {
     runOperation(
       'restore',
       billing.restore().then(
@@ -51,6 +52,7 @@ export function usePurchase() {
         () => 'restoreFailed',
       ),
     );
+  }
 
   const latestOutcome: PurchaseOutcome | undefined = isSlow ? 'slow' : outcome;
   return {

@@ -28,7 +28,7 @@ export function PurchaseView() {
 
   return (
     <TierLayout
-      footer={
+      actions={
         <>
           {(outcome || isReceiptRejected) && <OutcomeNotice outcome={outcome ?? 'rejected'} />}
           <Button

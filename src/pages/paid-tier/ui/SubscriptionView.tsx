@@ -13,7 +13,7 @@ export function SubscriptionView() {
 
   return (
     <TierLayout
-      footer={
+      actions={
         <Button
           variant="secondary"
           icon="external-link"

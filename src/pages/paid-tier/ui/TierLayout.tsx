@@ -20,15 +20,15 @@ import {TermsDialog} from './TermsDialog';
 const BENEFITS = ['search', 'actions', 'passes', 'phones'] as const;
 
 /** The parts of the page that every tier status has. `children` follow the current status. */
-export function TierLayout({footer, children}: {footer: ReactNode; children: ReactNode}) {
+export function TierLayout({actions, children}: {actions: ReactNode; children: ReactNode}) {
   const navigation = useAppNavigation();
   const tierStatus = useTierStatus();
   const [isShowingTerms, setIsShowingTerms] = useState(false);
 
   return (
-    <Screen title={t('paidTier.title')} onBack={navigation.goBack} footer={footer}>
+    <Screen title={t('paidTier.title')} onBack={navigation.goBack}>
       <View style={styles.introduction}>
-        <Illustration name="interface-essential-satellite" size={96} />
+        <Illustration name="interface-essential-satellite" size={80} />
         <Text role="heading" variant="headline" style={styles.headline}>
           {t('paidTier.headline')}
         </Text>
@@ -65,6 +65,9 @@ export function TierLayout({footer, children}: {footer: ReactNode; children: Rea
           />
         </ChipGroup>
       </Stack>
+      <Stack gap="sm" style={styles.actions}>
+        {actions}
+      </Stack>
       {isShowingTerms && <TermsDialog onDismiss={() => setIsShowingTerms(false)} />}
     </Screen>
   );
@@ -75,11 +78,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.gutter,
+    gap: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,
   },
   headline: {maxWidth: '100%'},
-  benefit: {flexDirection: 'row', gap: spacing.sm},
+  benefit: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
   benefitText: {flex: 1},
+  // Not a fixed footer, so that a small screen shows the price before the purchase button.
+  actions: {marginTop: 'auto', paddingTop: spacing.sm},
 });

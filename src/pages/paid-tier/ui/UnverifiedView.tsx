@@ -19,7 +19,7 @@ export function UnverifiedView() {
 
   return (
     <TierLayout
-      footer={
+      actions={
         <>
           {hasRetried && !isWaiting && (
             <Notice isError text={t('paidTier.unverified.retryFailed')} />

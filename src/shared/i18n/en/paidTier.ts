@@ -46,8 +46,8 @@ export const paidTier = {
       'Your receipt was not accepted. Restore the purchase to get a new one from the store.',
   },
   unverified: {
-    title: 'Your purchase is not confirmed yet',
-    message: 'It is safe in your store account. Keychime will keep trying to confirm it.',
+    title: 'Purchase not confirmed yet',
+    message: 'It is safe in your store account. Keychime keeps trying to confirm it.',
     retryFailed: 'Still not confirmed. Check your connection, or try again later.',
   },
   desktops: {

@@ -25,7 +25,7 @@ export const passes = {
     generic: 'Pass',
   },
   transitTypes: {air: 'Flight', train: 'Train', bus: 'Bus', boat: 'Ferry', generic: 'Journey'},
-  when: 'When',
+  when: 'When (your time)',
   receivedOn: 'received {{date}}',
   updated: 'updated',
   updatedAgo: 'updated {{elapsed}}',
@@ -42,6 +42,7 @@ export const passes = {
   notification: {
     newTitle: '{{kind}} arrived',
     updateTitle: '{{kind}} updated',
+    datedSummary: '{{title}} · {{dateTime}} your time',
     body: '{{summary}}. Tap to add it to your wallet.',
     groupTitle: '{{count}} passes arrived',
   },
