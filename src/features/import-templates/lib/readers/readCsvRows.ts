@@ -1,4 +1,4 @@
-import {TemplateFileError} from '@keychime/protocol';
+import {assertEntryCount, TemplateFileError} from '@keychime/protocol';
 import Papa from 'papaparse';
 
 const DELIMITERS = [',', ';', '\t'];
@@ -23,19 +23,20 @@ function chooseDelimiter(text: string): string | undefined {
 export function readCsvRows(text: string): string[][] {
   const table = text.replace(DELIMITER_DECLARATION, '');
   const delimiter = DELIMITER_DECLARATION.exec(text)?.[1] ?? chooseDelimiter(table);
-  const {data, errors} = Papa.parse<string[]>(table, {
+  const rows: string[][] = [];
+  Papa.parse<string[]>(table, {
     delimiter,
     newline: '\n',
     skipEmptyLines: 'greedy',
+    step({data: row, errors: [error]}) {
+      if (error) {
+        const lineNumber = table.slice(0, error.index).split('\n').length;
+        const message = `CSV line ${lineNumber}: ${error.message}.`;
+        throw new TemplateFileError('invalidSyntax', message, lineNumber);
+      }
+      rows.push(row);
+      assertEntryCount(rows.length);
+    },
   });
-  const [error] = errors;
-  if (error) {
-    const lineNumber = table.slice(0, error.index).split('\n').length;
-    throw new TemplateFileError(
-      'invalidSyntax',
-      `CSV line ${lineNumber}: ${error.message}.`,
-      lineNumber,
-    );
-  }
-  return data;
+  return rows;
 }
