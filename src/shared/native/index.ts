@@ -1,6 +1,7 @@
 import type {Services} from '../services';
 import * as alarmServices from './alarms';
 import {billing} from './billing';
+import {clipboard} from './clipboard';
 import * as fileServices from './files';
 import * as networkServices from './network';
 import {createPushChannel, notifications} from './push';
@@ -18,6 +19,7 @@ export function createNativeServices(): Services {
     ...alarmServices,
     ...networkServices,
     billing,
+    clipboard,
     notifications,
     push: createPushChannel(),
     views: {DateTimePicker, HighlightedTextInput, QrScanner},

@@ -1,4 +1,3 @@
-import SystemClipboard from '@react-native-clipboard/clipboard';
 import {AppState, Linking, Platform} from 'react-native';
 import {getDeviceName, getVersion} from 'react-native-device-info';
 import {trigger as triggerHapticFeedback} from 'react-native-haptic-feedback';
@@ -6,7 +5,6 @@ import {z} from 'zod';
 import {
   PERMISSION_STATUSES,
   type AppLifecycle,
-  type Clipboard,
   type Clock,
   type Device,
   type Haptics,
@@ -49,11 +47,6 @@ export const appLifecycle: AppLifecycle = {
     ),
   returnToCallingApp: () => NativeDevice.returnToCallingApp(),
   openUrl: url => Linking.openURL(url),
-};
-
-export const clipboard: Clipboard = {
-  getText: () => SystemClipboard.getString(),
-  setText: async text => SystemClipboard.setString(text),
 };
 
 export const haptics: Haptics = {
