@@ -38,7 +38,9 @@ export const photoPicker: PhotoPicker = {
 
 export const shareSheet: ShareSheet = {
   async shareMessage({text, imageUris}) {
-    await Share.open({message: text, urls: imageUris, type: 'image/*', failOnCancel: false});
+    // On Android `urls` must not be empty, and hides the apps that accept only one image.
+    const attachments = imageUris.length > 1 ? {urls: imageUris} : {url: imageUris[0]};
+    await Share.open({message: text, ...attachments, type: 'image/*', failOnCancel: false});
   },
 };
 
