@@ -86,6 +86,17 @@ it('produces the snapshot that the Kotlin and Swift suites read', () => {
   expect(JSON.parse(json)).toEqual(expectedSnapshot);
 });
 
+it('orders blanks by their first token in the body', () => {
+  const template = createStoredTemplate('id', {
+    body: '{{first}} {{second}} {{first}}',
+    blanks: [buildBlank('second'), buildBlank('first')],
+  });
+
+  const snapshot = buildTemplateSnapshot(createInput({templates: [template]}));
+
+  expect(snapshot.templates).toMatchObject([{blanks: [{key: 'first'}, {key: 'second'}]}]);
+});
+
 it('omits a date format that the native formatters would reject', () => {
   const template = createStoredTemplate('id', {
     blanks: [buildBlank('day', {dateFormat: 'YYYY-jj'})],

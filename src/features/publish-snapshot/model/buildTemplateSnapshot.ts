@@ -52,6 +52,12 @@ function buildBlank(blank: Blank, input: SnapshotInput) {
 }
 
 function buildTemplate(template: Template, input: SnapshotInput) {
+  const segments = parseTemplateBody(template.body).map(segment =>
+    segment.kind === 'text' ? {text: segment.text} : {key: segment.key},
+  );
+  const getSegmentIndex = (blank: Blank) => segments.findIndex(({key}) => key === blank.key);
+  // The native forms ask for blanks in this order, as the Fill Sheet does.
+  const blanks = [...template.blanks].sort((a, b) => getSegmentIndex(a) - getSegmentIndex(b));
   return {
     id: template.id,
     title: template.title,
@@ -59,10 +65,8 @@ function buildTemplate(template: Template, input: SnapshotInput) {
     isFavorite: template.isFavorite,
     isAction: template.isAction,
     shareTypes: template.shareTypes,
-    segments: parseTemplateBody(template.body).map(segment =>
-      segment.kind === 'text' ? {text: segment.text} : {key: segment.key},
-    ),
-    blanks: template.blanks.map(blank => buildBlank(blank, input)),
+    segments,
+    blanks: blanks.map(blank => buildBlank(blank, input)),
   };
 }
 
