@@ -34,5 +34,5 @@
         android:layout_width="match_parent"
         android:layout_height="wrap_content"
         android:orientation="vertical"
-        android:padding="4dp" />
+        android:paddingVertical="@dimen/keyboard_page_padding" />
 </LinearLayout>
