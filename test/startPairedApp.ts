@@ -1,24 +1,35 @@
 import {parsePairingLink} from '@keychime/protocol';
-import {startDevHosts, type DesktopControls} from '../dev/server/startDevHosts';
+import {configure} from '@testing-library/react-native';
+import type * as DevDesktopModule from '../dev/desktop/startDevDesktop';
 import type {AppStore} from '../src/app';
 import {pairDesktop} from '../src/entities/desktop';
 import {verifyReceipt} from '../src/entities/entitlement';
 import {syncTemplates} from '../src/features/sync-templates';
 import {createTemporaryDirectory} from './backend/createTemporaryDirectory';
+import type * as TestBackendModule from './backend/startTestBackend';
 import {trackResources} from './backend/trackResources';
 import {waitUntil} from './backend/waitUntil';
 import {createTestServices, startTestApp} from './renderApp';
 
+// The daemon and the server are Node programs, so Node's own loader runs them, not Jest's with its
+// React Native transform and export conditions.
+const requireInNode = process.getBuiltinModule('node:module').createRequire(__filename);
+const unregisterLoader = requireInNode('tsx/cjs/api').register();
+const {startDevDesktop}: typeof DevDesktopModule = requireInNode('../dev/desktop/startDevDesktop');
+const {startTestBackend}: typeof TestBackendModule = requireInNode('./backend/startTestBackend');
+afterAll(() => unregisterLoader());
+
+// These tests wait for real sockets, which a busy machine can delay beyond the default second.
+configure({asyncUtilTimeout: 15_000});
+
 const trackResource = trackResources();
 
-/** Starts the real server and daemon, which are closed after the test. */
-export async function startTestHosts() {
-  const {directory} = trackResource(createTemporaryDirectory());
-  const {backend, desktop} = trackResource(await startDevHosts({desktopDataDirectory: directory}));
-  if (!desktop) {
-    throw new Error('startDevHosts started no desktop');
-  }
-  return {backend, desktop};
+/** Starts the real daemon on a new port. It is closed after the test. */
+export async function startTestDesktop({
+  backendUrl,
+  dataDirectory = trackResource(createTemporaryDirectory()).directory,
+}: {backendUrl?: string; dataDirectory?: string} = {}) {
+  return {...trackResource(await startDevDesktop({dataDirectory, backendUrl})), dataDirectory};
 }
 
 /** Starts a phone on the real clock. Replace `transport.fetch` to delay or lose its requests. */
@@ -33,7 +44,7 @@ export async function startTestPhone(backendUrl: string | null) {
 }
 
 /** Pairs and waits for the first sync. */
-export async function pairWithDesktop(store: AppStore, desktop: DesktopControls) {
+export async function pairWithDesktop(store: AppStore, desktop: DevDesktopModule.DevDesktop) {
   const parsedLink = parsePairingLink(await desktop.createPairingLink({autoApprove: true}));
   await waitUntil(
     async () =>
@@ -45,7 +56,8 @@ export async function pairWithDesktop(store: AppStore, desktop: DesktopControls)
 
 /** Returns a phone at home, on the free tier, that is paired with "Studio iMac". */
 export async function startPairedApp() {
-  const {backend, desktop} = await startTestHosts();
+  const backend = trackResource(await startTestBackend());
+  const desktop = await startTestDesktop({backendUrl: backend.url});
   const phone = await startTestPhone(backend.url);
   await pairWithDesktop(phone.store, desktop);
   return {
@@ -63,3 +75,18 @@ export async function startPairedApp() {
 }
 
 export type PairedApp = Awaited<ReturnType<typeof startPairedApp>>;
+
+/** Takes the phone offline between the desktop's reply and its arrival, once `hasEffect` is true. */
+export function loseReplyAfter(
+  {transport, services}: PairedApp,
+  hasEffect: () => boolean | Promise<boolean>,
+) {
+  transport.fetch = async (input, init) => {
+    const response = await fetch(input, init);
+    if (await hasEffect()) {
+      transport.fetch = fetch;
+      services.network.currentNetwork.setValue('offline');
+    }
+    return response;
+  };
+}

@@ -58,7 +58,10 @@ export const syncWithDesktop =
   };
 
 export const syncTemplates = (): AppThunk => async (dispatch, getState) => {
-  await Promise.all(selectDesktops(getState()).map(({id}) => dispatch(syncWithDesktop(id))));
+  const desktopIds = selectDesktops(getState()).map(({id}) => id);
+  await Promise.all(desktopIds.map(id => dispatch(syncWithDesktop(id))));
+  // A background task must also outlast the syncs that pass received templates on.
+  await Promise.all(desktopIds.map(id => mutexesByDesktopId.get(id)?.waitForUnlock()));
 };
 
 /** Omits a desktop that a running sync reconnected, or a sync that keeps failing would restart itself. */

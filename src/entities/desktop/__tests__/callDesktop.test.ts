@@ -4,10 +4,11 @@ import {startTestApp} from '../../../../test/renderApp';
 import {
   pairWithDesktop,
   startPairedApp,
-  startTestHosts,
+  startTestDesktop,
   startTestPhone,
   type PairedApp,
 } from '../../../../test/startPairedApp';
+import {runBackgroundTask} from '../../../app/model/backgroundTask';
 import {callDesktop, probeDesktop, selectConnection, selectDesktop} from '..';
 
 type Caller = Pick<PairedApp, 'store' | 'desktopId'>;
@@ -20,7 +21,7 @@ const getStatus = ({store, desktopId}: Caller) =>
 async function startRelayedApp() {
   const app = await startPairedApp();
   await app.subscribePhone();
-  await app.desktop.activatePaidTier();
+  await app.desktop.activateLicence(await app.backend.issueLicence());
   app.services.network.currentNetwork.setValue('cellular');
   await waitUntil(async () => {
     await app.store.dispatch(probeDesktop(app.desktopId));
@@ -61,7 +62,7 @@ describe('on the free tier', () => {
   });
 
   it('rejects with noBackend away from home in a build without a backend', async () => {
-    const {desktop} = await startTestHosts();
+    const desktop = await startTestDesktop();
     const {store, services} = await startTestPhone(null);
     await pairWithDesktop(store, desktop);
     services.network.currentNetwork.setValue('cellular');
@@ -76,6 +77,19 @@ describe('on the free tier', () => {
     await app.store.dispatch(probeDesktop(app.desktopId));
 
     expect(getStatus(app)).toBe('localNetworkDenied');
+  });
+
+  it('uses the newer probe if the phone arrives home while a probe is failing', async () => {
+    const app = await startPairedApp();
+    await app.store.dispatch(runBackgroundTask());
+    app.transport.fetch = async () => {
+      app.transport.fetch = fetch;
+      app.services.network.currentNetwork.setValue('homeWifi');
+      throw new TypeError('Network request failed');
+    };
+    app.store.dispatch(probeDesktop(app.desktopId));
+
+    expect((await searchDesktop(app)).results).toHaveLength(5);
   });
 
   it('succeeds with a clock that is an hour behind the desktop', async () => {

@@ -60,8 +60,14 @@ export const reportRouteFailure =
 const startProbe =
   (desktopId: string): AppThunk<{route: Promise<Route>; publication: Promise<void>}> =>
   (dispatch, getState) => {
-    const route = dispatch(findRoute(selectDesktop(getState(), desktopId)));
-    getRoutes(getState).set(desktopId, route);
+    const routes = getRoutes(getState);
+    const desktop = selectDesktop(getState(), desktopId);
+    const route: Promise<Route> = dispatch(findRoute(desktop)).catch(error => {
+      // After a network change, the requests that wait for this probe use the newer one.
+      const latestRoute = routes.get(desktopId) ?? route;
+      return latestRoute === route ? Promise.reject(error) : latestRoute;
+    });
+    routes.set(desktopId, route);
     dispatch(connectionChanged({desktopId, isProbing: true}));
     const publication = dispatch(publishRoute(desktopId, route)).catch(error =>
       dispatch(reportRouteFailure(desktopId, route, error)),

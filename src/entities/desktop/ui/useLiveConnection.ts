@@ -7,14 +7,15 @@ import {probeDesktop} from '../model/routeCache';
 
 const POLL_INTERVAL_MS = 5000;
 
-/** Returns the connection. Probes on focus, and then polls a desktop that is unreachable or indexing. */
+/** Returns the connection. Probes on focus, and polls in the states that end on the desktop's side. */
 export function useLiveConnection(desktopId: string) {
   const dispatch = useAppDispatch();
   const {appLifecycle} = useServices();
   const isFocused = useIsFocused();
   const connection = useAppSelector(state => selectConnection(state, desktopId));
   const {status, isProbing, indexing} = connection;
-  const isPolling = isFocused && !isProbing && (status === 'unreachable' || indexing !== null);
+  const awaitsDesktop = status === 'unreachable' || status === 'desktopUnpaid' || indexing !== null;
+  const isPolling = isFocused && !isProbing && awaitsDesktop;
 
   useEffect(() => {
     if (isFocused) {

@@ -21,7 +21,7 @@ import {HighlightedMatches} from './HighlightedMatches';
 const KIND_ICONS: Record<SearchKind, IconName> = {
   mail: 'mail',
   message: 'message',
-  note: 'sticky-note',
+  note: 'text-align-left',
   file: 'file',
   contact: 'user',
 };
@@ -78,7 +78,7 @@ export const ResultRow = memo(function ResultRow({
               {dateText}
             </Text>
           </SplitRow>
-          <Text variant="metadata" color="textSecondary" numberOfLines={isExpanded ? undefined : 2}>
+          <Text variant="metadata" color="textSecondary" numberOfLines={isExpanded ? 3 : 2}>
             <HighlightedMatches text={result.snippet} ranges={result.snippetHighlights} />
           </Text>
         </View>

@@ -50,7 +50,7 @@ export function SearchPlaceholder({
   if (!isConnected(status) || phase === 'failed') {
     return (
       <View style={styles.centered}>
-        <Illustration name="interface-essential-link-broken-1" color="outline" size={96} />
+        <Illustration name="internet-network-wifi-monitor" color="outline" />
       </View>
     );
   }

@@ -9,6 +9,7 @@ import {
 } from '../../../shared/navigation';
 import {useServices} from '../../../shared/services';
 import {Button, ButtonRow, Sheet, Stack, Text, UnsavedChangesGuard} from '../../../shared/ui';
+import {getRunnableAction} from '../model/getRunnableAction';
 import {useFillForm} from '../model/useFillForm';
 import {useFillOutput} from '../model/useFillOutput';
 import {BlankFieldList} from './BlankFieldList';
@@ -36,9 +37,7 @@ export function FillSheet({template, params}: Props) {
     key => template.blanks.find(blank => blank.key === key) ?? [],
   );
   const filledCount = blanks.filter(form.getValue).length;
-  // Event data never leaves the phone.
-  const actionName =
-    template.isAction && params.origin !== 'event' ? template.desktopAction : undefined;
+  const actionName = getRunnableAction(template, params.origin);
 
   async function finishWithPasteReady() {
     if (await output.makePasteReady()) {

@@ -3,7 +3,7 @@ import {describeElapsedTime} from '../../../entities/desktop';
 import {selectSyncState, syncWithDesktop} from '../../../features/sync-templates';
 import {t} from '../../../shared/i18n';
 import {useAppDispatch, useAppSelector, useNow} from '../../../shared/lib';
-import {Icon, ListRow} from '../../../shared/ui';
+import {ListRow, Tag} from '../../../shared/ui';
 
 export function SyncRow({desktopId}: {desktopId: string}) {
   const dispatch = useAppDispatch();
@@ -12,9 +12,9 @@ export function SyncRow({desktopId}: {desktopId: string}) {
   return (
     <ListRow
       icon="repeat"
-      title={t('desktop.sync.syncNow')}
+      title={t('desktop.sync.title')}
       description={t(`desktop.sync.statuses.${status}`, {elapsed})}
-      trailing={<Icon name="reload" color="textSecondary" />}
+      trailing={<Tag text={t('desktop.sync.now')} />}
       onPress={() => dispatch(syncWithDesktop(desktopId))}
     />
   );

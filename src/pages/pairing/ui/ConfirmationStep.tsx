@@ -1,10 +1,13 @@
 import {deviceNameSchema, MAX_DEVICE_NAME_LENGTH, type PairingLink} from '@keychime/protocol';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {selectDesktop} from '../../../entities/desktop';
+import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
 import {useAppSelector} from '../../../shared/lib';
 import {useAppNavigation} from '../../../shared/navigation';
 import {
+  Banner,
   Button,
   Card,
   Icon,
@@ -80,11 +83,18 @@ export function ConfirmationStep({link, isExternalLink, onScanAgain, onPaired}: 
           onSettingsOpened={resetPairing}
         />
       )}
+      {isExternalLink && !failure && (
+        <Banner
+          icon="link"
+          title={t('desktop.pairing.linkTitle')}
+          message={t('desktop.pairing.linkWarning')}
+        />
+      )}
       <Viewfinder>
         <Illustration name="phone-scan-qr-code-1" color={needsNewCode ? 'outline' : 'foreground'} />
       </Viewfinder>
       <Stack>
-        <Card>
+        <Card style={styles.card}>
           <ListRow
             leading={<IconCircle name="monitor" />}
             title={desktopName}
@@ -101,12 +111,15 @@ export function ConfirmationStep({link, isExternalLink, onScanAgain, onPaired}: 
             onSubmitEditing={confirmPairing}
           />
         </Card>
-        {isExternalLink && <Notice icon="warning-box" text={t('desktop.pairing.linkWarning')} />}
         {replacedDesktop && (
           <Notice text={t('desktop.pairing.replacementNote', {name: replacedDesktop.name})} />
         )}
-        <Notice icon="lock" text={t('desktop.pairing.sharingNote', {name: desktopName})} />
+        {!needsNewCode && (
+          <Notice icon="lock" text={t('desktop.pairing.sharingNote', {name: desktopName})} />
+        )}
       </Stack>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({card: {paddingTop: spacing.sm, gap: spacing.xs}});

@@ -7,7 +7,7 @@ export type ContactField = {icon: IconName; label: string; value: string; url?: 
 
 /** Keeps the number before any extension text, and drops the `(0)` that follows a country code. */
 function getPhoneUrl(value: string): string | undefined {
-  const number = /\+?[\d\s()./-]*\d/.exec(value.replace(/(\+\d+)\s*\(0\)/, '$1'))?.[0];
+  const number = /\+?\d[\d\s()./-]*/.exec(value.replace(/(\+\d+)\s*\(0\)/, '$1'))?.[0];
   return number && `tel:${number.replace(/[^+\d]/g, '')}`;
 }
 

@@ -147,7 +147,8 @@ export const desktop = {
     },
     ready: 'Ready to pair',
     needsNewCode: 'Needs a new code',
-    linkWarning: 'This link came from outside Keychime. Pair only if it is from your own desktop.',
+    linkTitle: 'Opened from a link',
+    linkWarning: 'Pair only if this is your own desktop.',
     sharingNote:
       '{{name}} will receive your templates and can change them. Your calendar stays on this phone.',
     replacementNote: 'This replaces your pairing with {{name}}.',
@@ -223,7 +224,8 @@ export const desktop = {
     unpairedLocally: 'Unpaired. {{name}} was not reachable, so remove this phone there too.',
   },
   sync: {
-    syncNow: 'Sync templates',
+    title: 'Templates',
+    now: 'Sync now',
     statuses: {
       syncing: 'Syncing…',
       synced: 'Synced {{elapsed}}',
