@@ -1,3 +1,4 @@
+import {StyleSheet, View} from 'react-native';
 import {
   getRingAt,
   isSkippedByPause,
@@ -26,18 +27,20 @@ export function PauseAllChips() {
       <Text variant="metadata" color="textSecondary">
         {t('alarms.pause.all')}
       </Text>
-      <ChipGroup>
-        {(['hour', 'evening'] as const).map(period => (
-          <Chip
-            key={period}
-            label={t(`alarms.pause.${period}`)}
-            accessibilityLabel={`${t('alarms.pause.all')} ${t(`alarms.pause.${period}`)}`}
-            onPress={() =>
-              reportErrors(() => dispatch(pauseAlarmsForPeriod(period, clock.getNow())))
-            }
-          />
-        ))}
-      </ChipGroup>
+      <View style={styles.chips}>
+        <ChipGroup>
+          {(['hour', 'evening'] as const).map(period => (
+            <Chip
+              key={period}
+              label={t(`alarms.pause.${period}`)}
+              accessibilityLabel={`${t('alarms.pause.all')} ${t(`alarms.pause.${period}`)}`}
+              onPress={() =>
+                reportErrors(() => dispatch(pauseAlarmsForPeriod(period, clock.getNow())))
+              }
+            />
+          ))}
+        </ChipGroup>
+      </View>
     </SplitRow>
   );
 }
@@ -76,3 +79,5 @@ export function PauseRow({pause, today}: {pause: Pause; today: string}) {
     />
   );
 }
+
+const styles = StyleSheet.create({chips: {maxWidth: '100%'}});
