@@ -17,7 +17,8 @@ export function toBlankForm(blank: BlankDraft, locale: string) {
     source: blank.source,
     required: blank.required,
     defaultValue: blank.defaultValue ?? '',
-    options: blank.options?.join('\n') ?? '',
+    // Split only when edited, because an imported option can span several lines.
+    options: blank.options ?? [],
     dateFormat: blank.dateFormat ?? 'medium',
     dayOffset: String(blank.dayOffset ?? ''),
     location: blank.location ?? '',
@@ -42,10 +43,8 @@ export function hasDefaultValue({type, source}: BlankForm): boolean {
 function getTypeFields(form: BlankForm, locale: string): Partial<BlankDraft> {
   const toCurrencyCode = (text: string) => text.trim().toUpperCase() || undefined;
   switch (form.type) {
-    case 'choice': {
-      const lines = form.options.split('\n').map(line => line.trim());
-      return {options: [...new Set(lines.filter(Boolean))]};
-    }
+    case 'choice':
+      return {options: [...new Set(form.options.filter(option => option.trim()))]};
     case 'weather':
       return {location: form.location.trim() || undefined, temperatureUnit: form.temperatureUnit};
     case 'currency':
@@ -67,7 +66,7 @@ export function toBlankDraft(form: BlankForm, locale: string): BlankDraft {
     type: form.type,
     source: form.source,
     required: form.required,
-    defaultValue: hasDefaultValue(form) ? form.defaultValue.trim() || undefined : undefined,
+    defaultValue: hasDefaultValue(form) ? form.defaultValue || undefined : undefined,
     dateFormat: hasDateFormat(form) ? form.dateFormat : undefined,
     dayOffset: form.source === 'today' ? Number(form.dayOffset) : undefined,
     ...getTypeFields(form, locale),
