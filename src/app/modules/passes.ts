@@ -1,5 +1,5 @@
 import {shallowEqual} from 'react-redux';
-import {selectDesktops, selectIsConnected} from '../../entities/desktop';
+import {findReconnectedIds} from '../../entities/desktop';
 import {receiptVerificationReducer, retryDeferredVerification} from '../../entities/entitlement';
 import {loadPasses, passListReducer} from '../../entities/pass';
 import {checkPasses, checkReconnectedDesktop, passChecksReducer} from '../../features/check-passes';
@@ -19,12 +19,6 @@ export const passesReducers = {
   receiptVerification: receiptVerificationReducer,
   wake: wakeReducer,
 };
-
-function findReconnectedIds(state: RootState, previousState: RootState): string[] {
-  return selectDesktops(state)
-    .map(({id}) => id)
-    .filter(id => selectIsConnected(state, id) && !selectIsConnected(previousState, id));
-}
 
 const publishWakeAddress = (): AppThunk => async dispatch => {
   await dispatch(updateWakeRegistration());

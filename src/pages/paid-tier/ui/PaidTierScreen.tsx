@@ -1,8 +1,5 @@
-import {useEffect} from 'react';
-import {probeDesktops} from '../../../entities/desktop';
 import {useTierStatus} from '../../../entities/entitlement';
 import {t} from '../../../shared/i18n';
-import {useAppDispatch} from '../../../shared/lib';
 import type {ScreenProps} from '../../../shared/navigation';
 import {EmptyState, Screen} from '../../../shared/ui';
 import {PurchaseView} from './PurchaseView';
@@ -10,12 +7,7 @@ import {SubscriptionView} from './SubscriptionView';
 import {UnverifiedView} from './UnverifiedView';
 
 export function PaidTierScreen({navigation}: ScreenProps<'PaidTier'>) {
-  const dispatch = useAppDispatch();
   const tierStatus = useTierStatus();
-  useEffect(() => {
-    // Each probe reads the desktop's own tier.
-    dispatch(probeDesktops());
-  }, [dispatch]);
 
   switch (tierStatus) {
     case 'free':

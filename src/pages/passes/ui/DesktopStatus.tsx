@@ -1,5 +1,5 @@
 import {MIN_DESKTOP_VERSION_FOR_PASSES} from '@keychime/protocol';
-import {ConnectionBanner, selectConnection, type PairedDesktop} from '../../../entities/desktop';
+import {ConnectionBanner, useLiveConnection, type PairedDesktop} from '../../../entities/desktop';
 import {selectPassCheck} from '../../../features/check-passes';
 import {t} from '../../../shared/i18n';
 import {useAppSelector} from '../../../shared/lib';
@@ -8,7 +8,7 @@ import {Banner, Chip, Notice} from '../../../shared/ui';
 /** States why `desktop` delivers no passes. Renders nothing while it does. */
 export function DesktopStatus({desktop, onRetry}: {desktop: PairedDesktop; onRetry(): void}) {
   const {id, name, version, minVersionOk, isRevoked} = desktop;
-  const status = useAppSelector(state => selectConnection(state, id).status);
+  const {status} = useLiveConnection(id);
   const failure = useAppSelector(state => selectPassCheck(state, id).failure);
   const isAway = status === 'phoneUnpaid' || status === 'desktopUnpaid' || status === 'noBackend';
   const retryChip = <Chip isPrimary label={t('common.retry')} onPress={onRetry} />;

@@ -1,4 +1,4 @@
-import {useCallback, useEffect} from 'react';
+import {useEffect} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {probeDesktops, selectDesktops} from '../../../entities/desktop';
 import {selectPasses} from '../../../entities/pass';
@@ -30,12 +30,15 @@ export function PassesScreen({navigation}: ScreenProps<'Passes'>) {
   const passes = useAppSelector(selectPasses);
   const isPaired = desktops.length > 0;
   const hasPasses = passes.length > 0;
-  const startCheck = useCallback(() => {
-    dispatch(probeDesktops());
+
+  useEffect(() => {
     dispatch(checkPasses());
   }, [dispatch]);
 
-  useEffect(startCheck, [startCheck]);
+  function startCheck() {
+    dispatch(probeDesktops());
+    dispatch(checkPasses());
+  }
 
   return (
     <Screen
