@@ -1,7 +1,8 @@
 import {expect, test} from './support/fixtures';
 import {dropNetworkAfterEffect, pairDesktop} from './support/pairDesktop';
 
-test.use({hasDesktop: true});
+// The web build of the bottom sheet logs this message for each text input.
+test.use({hasDesktop: true, expectedConsoleError: /^could not find scrollable ref!$/});
 
 test.beforeEach(async ({app, desktop}) => {
   await app.launchWithSampleData();

@@ -4,7 +4,8 @@ import {expect, test} from '../support/fixtures';
 import {dropNetworkAfterEffect, pairDesktop} from '../support/pairDesktop';
 import type {PhoneApp} from '../support/PhoneApp';
 
-test.use({hasDesktop: true});
+// The web build of the bottom sheet logs this message for each text input.
+test.use({hasDesktop: true, expectedConsoleError: /^could not find scrollable ref!$/});
 test.slow();
 
 async function captureOnText(app: PhoneApp, text: string | RegExp, name: string) {
@@ -32,9 +33,16 @@ test('scanning', async ({app}) => {
   await app.pressButton('Continue');
   await captureOnText(app, 'link is incomplete', 'pairing-paste');
   await app.pressButton('Cancel');
+  await app.pressButton('Dev tools');
+  await app.pressButton('Show another code');
+  await app.pressButton('Dev tools');
+  await captureOnText(app, 'not a Keychime code', 'pairing-foreign');
   await app.pressButton('Scan the sample desktop');
   await expect(app.getText('Ready to pair')).toBeVisible();
   await captureMainScreen(app, 'pairing-confirm');
+  await app.setNetwork('cellular');
+  await app.pressButton('Pair');
+  await captureOnText(app, 'Join your home Wi-Fi', 'pairing-cellular');
 });
 
 test('pairing failures', async ({app, desktop}) => {
@@ -70,6 +78,51 @@ test('search', async ({app, desktop}) => {
   await app.getField('Search your desktop').fill('lisbon');
   await expect(app.getButton('Open here')).toBeVisible();
   await captureMainScreen(app, 'desktop-results');
+});
+
+test('several desktops, a missing source, indexing and no backend', async ({
+  app,
+  desktop,
+  page,
+}) => {
+  const {desktopId} = desktop;
+  const setConnection = (fields: object) =>
+    page.evaluate(
+      payload =>
+        window.preview.store.dispatch({type: 'desktopConnections/connectionChanged', payload}),
+      {desktopId, ...fields},
+    );
+  await launchPaired(app, desktop);
+  // The sample desktop cannot produce these states, so they are set in the store.
+  await page.evaluate(async () => {
+    const {store, services} = window.preview;
+    await services.push.triggerWake();
+    const desktops = store.getState().pairedDesktops.desktops.flatMap(pairedDesktop => [
+      {...pairedDesktop, sourceKinds: ['mail']},
+      {
+        ...pairedDesktop,
+        id: 'second',
+        name: 'The computer in the back office that the whole studio shares',
+      },
+    ]);
+    store.dispatch({
+      type: 'pairedDesktops/stateReplaced',
+      payload: {state: {desktops, activeId: null}},
+    });
+  });
+  await page.getByRole('radio', {name: 'Notes'}).click();
+  await captureOnText(app, 'not set up', 'desktop-no-source');
+  await app.pressButton('Search everything');
+  await setConnection({status: 'noBackend'});
+  await captureOnText(app, 'Only available at home', 'desktop-no-backend');
+  // In the background the screen does not poll, so the state holds.
+  await page.evaluate(() => window.preview.services.appLifecycle.enterBackground());
+  await setConnection({status: 'home', indexing: {processedFileCount: 4200, totalFileCount: 9800}});
+  await captureOnText(app, 'Still indexing', 'desktop-indexing');
+  await app.pressButton('Switch desktop');
+  await captureOnText(app, 'back office', 'desktop-switcher');
+  await page.getByRole('radio', {name: /back office/}).click();
+  await captureMainScreen(app, 'desktop-long-name');
 });
 
 test('results', async ({app, desktop, page}) => {

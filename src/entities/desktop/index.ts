@@ -1,4 +1,5 @@
 export {describeDesktopError, describeElapsedTime} from './lib/describeDesktop';
+export {isKnownDate} from './lib/isKnownDate';
 export {callDesktop, downloadDesktopFile} from './model/callDesktop';
 export {DesktopUnavailableError, hasLinkErrorCode} from './model/connectionFailure';
 export {

@@ -7,17 +7,27 @@ import {useSnackbar} from '../../shared/ui';
 export function useOpenOnDesktop({id, name}: PairedDesktop, resultId: string) {
   const dispatch = useAppDispatch();
   const showMessage = useSnackbar();
+  const showOutcome = (outcome: 'opened' | 'revealed' | 'onlyRevealed') =>
+    showMessage({text: t(`desktop.result.outcomes.${outcome}`, {name})});
+  const showFailure = (error: unknown) =>
+    showMessage({text: describeDesktopError(error, name), isError: true});
 
-  const createControl = (method: 'openSearchResult' | 'revealSearchResult') => ({
-    label: t(`desktop.result.${method}`),
-    onPress: () =>
-      dispatch(callDesktop(id, method, {resultId})).then(
-        () => showMessage({text: t(`desktop.result.done.${method}`, {name})}),
-        error => showMessage({text: describeDesktopError(error, name), isError: true}),
-      ),
-  });
+  function openResult() {
+    dispatch(callDesktop(id, 'openSearchResult', {resultId})).then(
+      ({isRevealed}) => showOutcome(isRevealed ? 'onlyRevealed' : 'opened'),
+      showFailure,
+    );
+  }
+
+  function revealResult() {
+    dispatch(callDesktop(id, 'revealSearchResult', {resultId})).then(
+      () => showOutcome('revealed'),
+      showFailure,
+    );
+  }
+
   return {
-    openControl: createControl('openSearchResult'),
-    revealControl: createControl('revealSearchResult'),
+    openControl: {label: t('desktop.result.openOnDesktop'), onPress: openResult},
+    revealControl: {label: t('desktop.result.reveal'), onPress: revealResult},
   };
 }

@@ -5,6 +5,7 @@ import {t} from '../../../shared/i18n';
 import {useAppSelector} from '../../../shared/lib';
 import {useAppNavigation} from '../../../shared/navigation';
 import {Button, EmptyState, IconButton, Notice, Screen} from '../../../shared/ui';
+import {DesktopSwitcher} from './DesktopSwitcher';
 import {SearchPane} from './SearchPane';
 
 export function DesktopScreen() {
@@ -16,11 +17,14 @@ export function DesktopScreen() {
       title={t('desktop.title')}
       isScrollable={!desktop}
       actions={
-        <IconButton
-          icon="wallet"
-          label={t('desktop.passes')}
-          onPress={() => navigation.navigate('Passes')}
-        />
+        <>
+          <DesktopSwitcher />
+          <IconButton
+            icon="wallet"
+            label={t('desktop.passes')}
+            onPress={() => navigation.navigate('Passes')}
+          />
+        </>
       }>
       {desktop ? (
         <SearchPane desktop={desktop} />

@@ -55,7 +55,7 @@ export function ResultList({desktop, search, placeholder}: Props & {placeholder:
         <ResultRow
           desktop={desktop}
           result={item}
-          dateText={item.date === null ? '' : formatResultDate(item.date, now, regionalSettings)}
+          dateText={formatResultDate(item.date, now, regionalSettings)}
           isExpanded={item.id === expandedId}
           onExpand={setExpandedId}
         />

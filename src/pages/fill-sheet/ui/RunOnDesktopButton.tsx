@@ -1,4 +1,6 @@
 import {useEffect} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {
   probeDesktops,
   selectActiveDesktop,
@@ -9,6 +11,9 @@ import {runDesktopAction, useActionRunner} from '../../../features/run-desktop-a
 import {t} from '../../../shared/i18n';
 import {useAppDispatch, useAppSelector} from '../../../shared/lib';
 import {Button, Notice} from '../../../shared/ui';
+
+/** Below this width, at the default text size, the other buttons of the sheet take a row each. */
+const NARROW_WIDTH = 340;
 
 type Props = {
   actionName: string;
@@ -35,10 +40,16 @@ export function RunOnDesktopButton({actionName, text, validateForm, onSuccess}: 
   const hasConnectedDesktop = useAppSelector(selectHasConnectedDesktop);
   const statusLine = useAppSelector(selectStatusLine);
   const {isRunning, runAction, retryDialog} = useActionRunner({onSuccess});
+  const {width, fontScale} = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   useEffect(() => {
     dispatch(probeDesktops());
   }, [dispatch]);
 
+  // A third row of buttons above the keyboard would leave no room for the focused field.
+  if (isKeyboardVisible && width < NARROW_WIDTH * fontScale) {
+    return retryDialog;
+  }
   return (
     <>
       {hasConnectedDesktop || isRunning ? (

@@ -1,4 +1,5 @@
 import type {ReactNode} from 'react';
+import {isKnownDate} from '../../../entities/desktop';
 import {formatDate, formatTime, toLocalDate, useRegionalSettings} from '../../../shared/lib';
 import type {RegionalSettings} from '../../../shared/services';
 import {Card, CardDivider, Stack, Text} from '../../../shared/ui';
@@ -21,7 +22,7 @@ function formatFullDate(instant: number, settings: RegionalSettings): string {
 
 export function ResultCard({title, date, metadataLines = [], children}: Props) {
   const regionalSettings = useRegionalSettings();
-  const dateLine = date === undefined ? '' : formatFullDate(date, regionalSettings);
+  const dateLine = isKnownDate(date) ? formatFullDate(date, regionalSettings) : '';
   return (
     <Card>
       <Stack gap="xs">
