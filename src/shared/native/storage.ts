@@ -5,11 +5,12 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-import type {KeyValueStorage, SecureStorage} from '../services';
+import type {SecureStorage} from '../services';
+import {createJournaledStorage} from './createJournaledStorage';
 
 // The backup rules of both platforms refer to these database names.
-export const storage: KeyValueStorage = createAsyncStorage('keychime');
-export const deviceStorage: KeyValueStorage = createAsyncStorage('keychime-device');
+export const storage = createJournaledStorage(createAsyncStorage('keychime'));
+export const deviceStorage = createJournaledStorage(createAsyncStorage('keychime-device'));
 
 const getServiceName = (key: string) => `app.keychime.${key}`;
 
