@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {extractText} from 'unpdf';
-import type {EventDraft} from '../dev/fakes/alarms/calendar';
+import type {EventDraft} from '../dev/fakes/alarms/calendarFactories';
 import {getTimeRange, openAlarms, putEvents} from './support/calendarControls';
 import {expect, test} from './support/fixtures';
 import type {PhoneApp} from './support/PhoneApp';

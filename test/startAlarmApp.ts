@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import type {EventDraft} from '../dev/fakes/alarms/calendar';
+import type {EventDraft} from '../dev/fakes/alarms/calendarFactories';
 import {createMemoryStateStorage} from '../dev/fakes/fakeState';
 import {createMemoryStorage} from '../dev/fakes/storage';
 import {runBackgroundTask} from '../src/app';

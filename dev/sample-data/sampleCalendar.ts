@@ -2,7 +2,7 @@ import {millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
 import type {AppStore} from '../../src/app';
 import {rescheduleAlarms} from '../../src/features/schedule-alarms';
 import {addDaysToDate, toInstant, toLocalDate} from '../../src/shared/lib';
-import type {EventDraft} from '../fakes/alarms/calendar';
+import type {EventDraft} from '../fakes/alarms/calendarFactories';
 import type {FakeServices} from '../fakes/createFakeServices';
 
 const SLOT_MS = millisecondsInHour / 4;

@@ -1,5 +1,6 @@
 import {expect} from '@playwright/test';
-import type {EventDraft} from '../../dev/fakes/alarms/calendar';
+import type {EventDraft} from '../../dev/fakes/alarms/calendarFactories';
+import type {Calendar} from '../../src/shared/services';
 import type {PhoneApp} from './PhoneApp';
 
 /** Returns the ISO 8601 instant of `time` on Monday 11 January 2027, when London is on UTC. */
@@ -11,6 +12,13 @@ export function getTimeRange(startTime: string, endTime: string) {
 
 export function putEvents({page}: PhoneApp, events: EventDraft[]) {
   return page.evaluate(drafts => window.preview.services.calendar.putEvents(drafts), events);
+}
+
+export function addCalendar({page}: PhoneApp, calendar: Calendar) {
+  return page.evaluate(
+    newCalendar => window.preview.services.calendar.addCalendar(newCalendar),
+    calendar,
+  );
 }
 
 /** Opens the Alarms tab at `time`, with every alarm permission and an empty calendar. */

@@ -1,28 +1,9 @@
-import {createId, toLocalDate} from '../../../src/shared/lib';
+import {toLocalDate} from '../../../src/shared/lib';
 import type {Calendar, CalendarEvent} from '../../../src/shared/services';
 import type {FakePlatform} from '../createFakePlatform';
 import {createEmitter, createFakeState} from '../fakeState';
+import {createCalendar, createEvent, type EventDraft} from './calendarFactories';
 import {readIcsEvents} from './readIcsEvents';
-
-export type EventDraft = Partial<Omit<CalendarEvent, 'isAllDay'>> & {title: string} & (
-    {startAt: number; endAt: number} | {startDate: string; endDate: string}
-  );
-
-export function createEvent(draft: EventDraft): CalendarEvent {
-  const id = draft.id ?? createId();
-  const defaults = {id, seriesId: id, calendarId: 'work', status: 'confirmed'} as const;
-  return 'startAt' in draft
-    ? {...defaults, ...draft, isAllDay: false}
-    : {...defaults, ...draft, isAllDay: true};
-}
-
-export function createCalendar(
-  id: string,
-  title: string,
-  kind: Calendar['kind'] = 'standard',
-): Calendar {
-  return {id, title, kind, accountName: 'sam@example.com', isSynced: true};
-}
 
 export function createFakeCalendar({stateStorage, permissions, device, clock}: FakePlatform) {
   const calendars = createFakeState(stateStorage, 'calendars', [
@@ -32,11 +13,18 @@ export function createFakeCalendar({stateStorage, permissions, device, clock}: F
   ]);
   const events = createFakeState<CalendarEvent[]>(stateStorage, 'calendarEvents', []);
   const icsTexts = createFakeState<string[]>(stateStorage, 'icsTexts', []);
-  const condition = createFakeState<'working' | 'failing'>(stateStorage, 'calendarRead', 'working');
+  const condition = createFakeState<'working' | 'blocked' | 'failing'>(
+    stateStorage,
+    'calendarRead',
+    'working',
+  );
   const changes = createEmitter();
   [calendars, events, icsTexts, condition].forEach(state => state.subscribe(() => changes.emit()));
 
-  function assertReadable() {
+  async function waitUntilReadable() {
+    while (condition.getValue() === 'blocked') {
+      await new Promise(resolve => condition.subscribe(resolve));
+    }
     if (permissions.statuses.getValue().calendar !== 'granted') {
       throw new Error('The calendar permission is not granted.');
     }
@@ -53,6 +41,7 @@ export function createFakeCalendar({stateStorage, permissions, device, clock}: F
   return {
     calendars,
     condition,
+    addCalendar: (calendar: Calendar) => calendars.setValue([...calendars.getValue(), calendar]),
     /** Adds events, or replaces those that have the same id. */
     putEvents(drafts: EventDraft[]) {
       const otherEvents = events
@@ -72,11 +61,11 @@ export function createFakeCalendar({stateStorage, permissions, device, clock}: F
     },
 
     async getCalendars() {
-      assertReadable();
+      await waitUntilReadable();
       return calendars.getValue();
     },
     async getEvents(calendarIds: string[], from: number, to: number) {
-      assertReadable();
+      await waitUntilReadable();
       const {timeZone} = device.getRegionalSettings();
       const firstDate = toLocalDate(from, timeZone);
       const lastDate = toLocalDate(to, timeZone);

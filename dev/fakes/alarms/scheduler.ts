@@ -2,7 +2,7 @@ import type {AlarmGroup, AlarmPlan} from '../../../src/shared/services';
 import type {FakePlatform} from '../createFakePlatform';
 import {createFakeState} from '../fakeState';
 
-type GroupStatus = {phase: 'waiting' | 'ringing' | 'ended'; dueAt: number};
+type GroupStatus = {phase: 'pending' | 'ringing' | 'ended'; dueAt: number};
 
 const PHASES_BY_EVENT = {
   alarmRang: 'ringing',
@@ -25,14 +25,14 @@ export function createFakeAlarmScheduler({
   const getGroups = () => plan.getValue()?.groups ?? [];
   const findGroup = (groupId: string) => getGroups().find(({id}) => id === groupId);
   const getStatus = ({id, snoozedUntil, fireAt}: AlarmGroup): GroupStatus =>
-    statuses.getValue()[id] ?? {phase: 'waiting', dueAt: snoozedUntil ?? fireAt};
+    statuses.getValue()[id] ?? {phase: 'pending', dueAt: snoozedUntil ?? fireAt};
   const setStatus = ({id}: AlarmGroup, status: GroupStatus) =>
     statuses.setValue({...statuses.getValue(), [id]: status});
   const getRingingGroups = () => getGroups().filter(group => getStatus(group).phase === 'ringing');
   const getGroupsDueBy = (instant: number) =>
     getGroups().filter(group => {
       const {phase, dueAt} = getStatus(group);
-      return phase === 'waiting' && dueAt <= instant;
+      return phase === 'pending' && dueAt <= instant;
     });
 
   function reportEvent(group: AlarmGroup, type: keyof typeof PHASES_BY_EVENT) {
@@ -61,7 +61,7 @@ export function createFakeAlarmScheduler({
     isRefusing,
     deliverDueGroups,
     getRingingGroups,
-    /** Returns the instants at which the waiting groups will ring, ascending. */
+    /** Returns the instants at which the pending groups will ring, ascending. */
     getRingInstants: () =>
       getGroupsDueBy(Infinity)
         .map(group => getStatus(group).dueAt)
@@ -96,7 +96,7 @@ export function createFakeAlarmScheduler({
       const group = findGroup(groupId);
       const snoozedUntil = Math.min(requestedUntil, group?.latestSnoozeAt ?? -Infinity);
       if (group && snoozedUntil > clock.getNow()) {
-        setStatus(group, {phase: 'waiting', dueAt: snoozedUntil});
+        setStatus(group, {phase: 'pending', dueAt: snoozedUntil});
         nativeEvents.queueEvent({type: 'alarmSnoozed', alarmIds: group.alarmIds, snoozedUntil});
       }
     },

@@ -1,7 +1,7 @@
 import {millisecondsInDay, millisecondsInHour, millisecondsInMinute} from 'date-fns/constants';
 import {useState} from 'react';
 import {createId, toInstant, toLocalDateTime} from '../../../src/shared/lib';
-import {createCalendar} from '../../fakes/alarms/calendar';
+import {createCalendar} from '../../fakes/alarms/calendarFactories';
 import {chooseFile} from '../browserFiles';
 import {ClockSection} from './ClockSection';
 import {Section, StateSelect, type SectionProps} from './controls';
@@ -89,11 +89,10 @@ function IcsLoader({preview}: SectionProps) {
 }
 
 export function CalendarSection({preview}: SectionProps) {
-  const {calendars, condition, removeAllEvents} = preview.services.calendar;
+  const {calendars, condition, addCalendar, removeAllEvents} = preview.services.calendar;
 
-  function addCalendar() {
-    const title = `Calendar ${calendars.getValue().length + 1}`;
-    calendars.setValue([...calendars.getValue(), createCalendar(createId(), title)]);
+  function addNumberedCalendar() {
+    addCalendar(createCalendar(createId(), `Calendar ${calendars.getValue().length + 1}`));
   }
 
   return (
@@ -101,10 +100,14 @@ export function CalendarSection({preview}: SectionProps) {
       <ClockSection preview={preview} />
       <Section title="Calendar">
         <EventForm preview={preview} />
-        <button onClick={addCalendar}>Add a calendar</button>
+        <button onClick={addNumberedCalendar}>Add a calendar</button>
         <button onClick={removeAllEvents}>Remove all events</button>
         <IcsLoader preview={preview} />
-        <StateSelect label="Calendar reads" state={condition} options={['working', 'failing']} />
+        <StateSelect
+          label="Calendar reads"
+          state={condition}
+          options={['working', 'blocked', 'failing']}
+        />
       </Section>
     </>
   );

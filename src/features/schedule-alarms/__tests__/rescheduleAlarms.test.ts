@@ -1,4 +1,4 @@
-import {createCalendar} from '../../../../dev/fakes/alarms/calendar';
+import {createCalendar} from '../../../../dev/fakes/alarms/calendarFactories';
 import {createMeeting, parseTime} from '../../../../test/alarmFixtures';
 import {startAlarmApp} from '../../../../test/startAlarmApp';
 import {addEarlyAlarm, selectAlarms} from '../../../entities/alarm';

@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import type {EventDraft} from '../../../../dev/fakes/alarms/calendar';
+import type {EventDraft} from '../../../../dev/fakes/alarms/calendarFactories';
 import {createAllDayEvent, createMeeting, parseTime} from '../../../../test/alarmFixtures';
 import {pressControl} from '../../../../test/screenActions';
 import {renderAlarmApp} from '../../../../test/startAlarmApp';
