@@ -32,5 +32,7 @@ export function applyFontScale(fontScale: number): void {
   });
   styleElement.textContent = rules.join('');
   currentFontScale = fontScale;
+  // react-native-web emits a change only if its measurement differs from the current metrics.
+  Object.assign(Dimensions.get('window'), {fontScale: NaN});
   visualViewport?.dispatchEvent(new Event('resize'));
 }
