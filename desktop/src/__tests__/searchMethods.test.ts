@@ -53,6 +53,27 @@ it.each([
   expect(desktop.effects[effectName].mock.calls).toEqual([[filePath]]);
 });
 
+it.each(['report.pdf.exe', 'report.pkg', 'report.url', 'report', 'Setup.app/report.sh'])(
+  'reveals %s instead of opening it',
+  async relativePath => {
+    const {desktop, phone, resultId, filePath} = await searchForFile(`files/${relativePath}`, '');
+
+    const result = await phone.callMethod('openSearchResult', {resultId});
+
+    expect(result).toEqual({isRevealed: true});
+    expect(desktop.effects.revealPath.mock.calls).toEqual([[filePath]]);
+    expect(desktop.effects.openPath).not.toHaveBeenCalled();
+  },
+);
+
+it('opens a document whose extension is in upper case', async () => {
+  const {desktop, phone, resultId, filePath} = await searchForFile('files/report.PDF', '');
+
+  await phone.callMethod('openSearchResult', {resultId});
+
+  expect(desktop.effects.openPath.mock.calls).toEqual([[filePath]]);
+});
+
 it('answers openFailed when the operating system cannot open a result', async () => {
   const {desktop, phone, resultId} = await searchForFile('notes/report.md', 'Text');
   desktop.effects.openPath.mockRejectedValue(new Error('xdg-open exited with code 3'));

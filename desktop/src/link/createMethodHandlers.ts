@@ -15,6 +15,7 @@ import type {PassStore} from '../passes';
 import type {SearchService} from '../search';
 import type {DesktopState} from '../state/openState';
 import type {Phone} from '../state/stateSchemas';
+import {isDocumentPath} from '../system/isDocumentPath';
 import type {SystemEffects} from '../system/SystemEffects';
 
 export type MethodHandlers = {
@@ -46,6 +47,12 @@ export function createMethodHandlers(dependencies: HandlerDependencies): MethodH
     };
   }
 
+  async function revealSearchResult({resultId}: LinkParams['revealSearchResult']) {
+    const filePath = await search.resolveRevealPath(resultId);
+    await effects.revealPath(filePath).catch(createFailureHandler('openFailed', 'Reveal'));
+    return {};
+  }
+
   return {
     getStatus,
 
@@ -55,15 +62,15 @@ export function createMethodHandlers(dependencies: HandlerDependencies): MethodH
 
     async openSearchResult({resultId}) {
       const filePath = await search.resolveOpenPath(resultId);
+      if (!isDocumentPath(filePath)) {
+        await revealSearchResult({resultId});
+        return {isRevealed: true};
+      }
       await effects.openPath(filePath).catch(createFailureHandler('openFailed', 'Open'));
       return {};
     },
 
-    async revealSearchResult({resultId}) {
-      const filePath = await search.resolveRevealPath(resultId);
-      await effects.revealPath(filePath).catch(createFailureHandler('openFailed', 'Reveal'));
-      return {};
-    },
+    revealSearchResult,
 
     async runAction({actionName, text}) {
       const runAction = actions.get(actionName);

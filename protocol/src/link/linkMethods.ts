@@ -37,7 +37,11 @@ const methodSchemas = {
   getStatus: {params: emptySchema, result: desktopStatusSchema},
   searchDesktop: {params: searchQuerySchema, result: searchPageSchema},
   getSearchResult: {params: resultReferenceSchema, result: searchResultDetailSchema},
-  openSearchResult: {params: resultReferenceSchema, result: emptySchema},
+  openSearchResult: {
+    params: resultReferenceSchema,
+    /** `isRevealed`: the file could be a program, so the desktop revealed it instead. */
+    result: z.object({isRevealed: z.boolean().optional()}),
+  },
   revealSearchResult: {params: resultReferenceSchema, result: emptySchema},
   runAction: {
     params: z.object({actionName: z.string().max(200), text: z.string()}),
