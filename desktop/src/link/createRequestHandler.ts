@@ -41,6 +41,17 @@ export function createErrorReply(code: SealedErrorCode, message: string): LinkRe
 export function createRequestHandler(options: RequestHandlerOptions): RequestHandler {
   const {state, handlers, getNow, logMessage} = options;
 
+  function createFailureReply(method: LinkMethod, error: unknown): LinkReply {
+    if (error instanceof LinkError) {
+      return createErrorReply(sealedErrorCodeSchema.parse(error.code), error.message);
+    }
+    if (error instanceof ResultNotFoundError) {
+      return createErrorReply('notFound', `The id in ${method} does not resolve`);
+    }
+    logMessage(`${method} failed: ${getErrorMessage(error)}`);
+    return createErrorReply('internalError', `${method} failed`);
+  }
+
   async function runMethod<Method extends LinkMethod>(
     method: Method,
     rawParams: unknown,
@@ -54,14 +65,7 @@ export function createRequestHandler(options: RequestHandlerOptions): RequestHan
     try {
       return {result: await handlers[method](params.data, phone)};
     } catch (error) {
-      if (error instanceof LinkError) {
-        return createErrorReply(sealedErrorCodeSchema.parse(error.code), error.message);
-      }
-      if (error instanceof ResultNotFoundError) {
-        return createErrorReply('notFound', `The id in ${method} does not resolve`);
-      }
-      logMessage(`${method} failed: ${getErrorMessage(error)}`);
-      return createErrorReply('internalError', `${method} failed`);
+      return createFailureReply(method, error);
     }
   }
 
@@ -78,8 +82,11 @@ export function createRequestHandler(options: RequestHandlerOptions): RequestHan
       return createErrorReply('unknownMethod', `Unknown method "${method}"`);
     }
     state.phones.updateLastSeen(phone);
-    return METHODS_WITH_SIDE_EFFECTS.includes(method)
-      ? state.requestLog.runOnce(`${phonePublicKey}:${id}`, () => runMethod(method, params, phone))
-      : runMethod(method, params, phone);
+    if (!METHODS_WITH_SIDE_EFFECTS.includes(method)) {
+      return runMethod(method, params, phone);
+    }
+    return state.requestLog
+      .runOnce(`${phonePublicKey}:${id}`, () => runMethod(method, params, phone))
+      .catch(error => createFailureReply(method, error));
   };
 }

@@ -48,8 +48,13 @@ export class PhoneRegistry {
   }
 
   updateLastSeen({publicKey, lastSeenAt}: Phone): void {
-    if (this.getNow() - lastSeenAt >= LAST_SEEN_RESOLUTION_MS) {
+    if (this.getNow() - lastSeenAt < LAST_SEEN_RESOLUTION_MS) {
+      return;
+    }
+    try {
       this.updatePhone(publicKey, {lastSeenAt: this.getNow()});
+    } catch {
+      // `lastSeenAt` is only displayed, so a full disk must not fail a read-only request.
     }
   }
 

@@ -4,8 +4,11 @@ import type {RequestRecord} from './stateSchemas';
 
 const RETENTION_MS = 24 * 60 * 60_000;
 
-const INTERRUPTED_REPLY: LinkReply = {
-  error: {code: 'outcomeUnknown', message: 'The daemon stopped while this request was running'},
+const UNKNOWN_OUTCOME_REPLY: LinkReply = {
+  error: {
+    code: 'outcomeUnknown',
+    message: 'This request was started, but its reply was not stored',
+  },
 };
 
 /** Runs a request with side effects once, also across a restart. */
@@ -17,11 +20,14 @@ export class RequestLog {
     private readonly getNow: () => number,
   ) {}
 
-  /** Calls `runRequest` unless `requestKey` is known; a duplicate gets the first reply. */
+  /**
+   * Calls `runRequest`, which must not reject, unless `requestKey` is known; a duplicate gets the
+   * first reply. Rejects without the call if `requestKey` cannot be stored.
+   */
   async runOnce(requestKey: string, runRequest: () => Promise<LinkReply>): Promise<LinkReply> {
     const record = this.table.getRecord(requestKey);
     if (record) {
-      return record.reply ?? this.runningRequests.get(requestKey) ?? INTERRUPTED_REPLY;
+      return record.reply ?? this.runningRequests.get(requestKey) ?? UNKNOWN_OUTCOME_REPLY;
     }
 
     const receivedAt = this.getNow();
@@ -29,13 +35,14 @@ export class RequestLog {
     this.table.putRecord(requestKey, {receivedAt, reply: null});
     const runningRequest = runRequest();
     this.runningRequests.set(requestKey, runningRequest);
+    const reply = await runningRequest;
+    this.runningRequests.delete(requestKey);
     try {
-      const reply = await runningRequest;
       this.table.putRecord(requestKey, {receivedAt, reply});
-      return reply;
-    } finally {
-      this.runningRequests.delete(requestKey);
+    } catch {
+      // The request has run, so its sender needs `reply`. A duplicate gets `outcomeUnknown`.
     }
+    return reply;
   }
 
   async waitUntilIdle(): Promise<void> {
