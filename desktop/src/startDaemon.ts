@@ -83,7 +83,7 @@ async function startServices(options: DaemonOptions, cleanups: (() => unknown)[]
     cleanups.push(options.advertiseService({desktopId, port}, logError));
   }
 
-  const control = createDaemonControl({state, search, backend, getStatus});
+  const control = createDaemonControl({desktopId, state, search, backend, getStatus});
   cleanups.push((await startControlServer(dataDirectory, control)).close);
 
   function getStatus(): DesktopStatus {
@@ -95,7 +95,7 @@ async function startServices(options: DaemonOptions, cleanups: (() => unknown)[]
       sourceKinds: search.getSourceKinds(),
       indexing: isIndexing ? {processedFileCount, totalFileCount} : null,
       addresses: getListenAddresses(config.network.host, port),
-      hasPaidTier: backend?.getStatus().tier === 'paid',
+      hasPaidTier: backend?.getStatus().licence.state === 'active',
     };
   }
 

@@ -1,8 +1,9 @@
 import {type BackendClient, type BackendError, generateBackendSecret} from '@keychime/protocol';
 import {WebSocket} from 'ws';
+import type {EnvelopeHandler} from '../link/EnvelopeHandler';
 import type {DesktopLicence} from './DesktopLicence';
 import {getReconnectDelay} from './getReconnectDelay';
-import {type EnvelopeHandler, isSocketResponsive, openRelaySocket} from './openRelaySocket';
+import {isSocketResponsive, openRelaySocket} from './openRelaySocket';
 
 type RelayConnectionOptions = {
   backendUrl: string;
@@ -11,7 +12,6 @@ type RelayConnectionOptions = {
   licence: DesktopLicence;
   checkIntervalMs: number;
   handleEnvelope: EnvelopeHandler;
-  onChange: () => void;
 };
 
 /** Keeps one relay WebSocket open, with a current token, on the instance that phones reach. */
@@ -45,10 +45,7 @@ export class RelayConnection {
     const token = this.options.licence.getToken();
     const socket = openRelaySocket({...this.options, connectionId, token});
     this.socket = socket;
-    socket.on('open', () => {
-      this.scheduleCheck(socket, connectionId);
-      this.options.onChange();
-    });
+    socket.on('open', () => this.scheduleCheck(socket, connectionId));
     socket.on('close', () => {
       if (socket === this.socket) {
         this.scheduleReconnect();
@@ -72,7 +69,6 @@ export class RelayConnection {
     this.discardSocket();
     const delayMs = getReconnectDelay(this.failureCount++, Math.random());
     this.timer = setTimeout(() => this.connect(), delayMs);
-    this.options.onChange();
   }
 
   private scheduleCheck(socket: WebSocket, connectionId: string): void {
@@ -86,7 +82,6 @@ export class RelayConnection {
         // Reset here, not on `open`, so that a socket that closes at once still backs off.
         this.failureCount = 0;
         this.scheduleCheck(socket, connectionId);
-        this.options.onChange();
       } else {
         this.scheduleReconnect();
       }

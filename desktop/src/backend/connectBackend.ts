@@ -1,17 +1,11 @@
-import {isDeepStrictEqual} from 'node:util';
 import {backendUrlSchema, createBackendClient, deriveDesktopId} from '@keychime/protocol';
+import type {EnvelopeHandler} from '../link/EnvelopeHandler';
 import {DesktopLicence, type LicenceStatus} from './DesktopLicence';
-import type {EnvelopeHandler} from './openRelaySocket';
 import {RelayConnection} from './RelayConnection';
 
 const DEFAULT_CHECK_INTERVAL_MS = 15_000;
 
-type BackendStatus = {
-  isConnected: boolean;
-  /** `paid` exactly when `licence.state` is `active`. */
-  tier: 'free' | 'paid';
-  licence: LicenceStatus;
-};
+type BackendStatus = {isConnected: boolean; licence: LicenceStatus};
 
 type BackendOptions = {
   backendUrl: string;
@@ -19,7 +13,6 @@ type BackendOptions = {
   desktopSecret: string;
   licenceKey: string | null;
   handleEnvelope: EnvelopeHandler;
-  onStatusChange?: (status: BackendStatus) => void;
   /** How often to check that the public route still reaches this desktop's socket. */
   checkIntervalMs?: number;
   getNow?: () => number;
@@ -50,25 +43,10 @@ export function connectBackend(options: BackendOptions): BackendConnection {
     licence,
     handleEnvelope,
     checkIntervalMs: options.checkIntervalMs ?? DEFAULT_CHECK_INTERVAL_MS,
-    onChange: reportStatus,
   });
-  let reportedStatus = getStatus();
 
   function getStatus(): BackendStatus {
-    const licenceStatus = licence.getStatus();
-    return {
-      isConnected: relay.isOpen(),
-      tier: licenceStatus.state === 'active' ? 'paid' : 'free',
-      licence: licenceStatus,
-    };
-  }
-
-  function reportStatus(): void {
-    const status = getStatus();
-    if (!isDeepStrictEqual(status, reportedStatus)) {
-      reportedStatus = status;
-      options.onStatusChange?.(status);
-    }
+    return {isConnected: relay.isOpen(), licence: licence.getStatus()};
   }
 
   void relay.connect();

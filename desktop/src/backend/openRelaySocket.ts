@@ -7,9 +7,7 @@ import {
   REPLY_ID_LENGTH,
 } from '@keychime/protocol';
 import {WebSocket} from 'ws';
-
-/** Returns the response envelope. Returns null or throws for an envelope that it cannot open. */
-export type EnvelopeHandler = (envelope: Uint8Array) => Promise<Uint8Array | null>;
+import type {EnvelopeHandler} from '../link/EnvelopeHandler';
 
 type RelaySocketOptions = {
   backendUrl: string;

@@ -7,6 +7,7 @@ import {listPhones, pairPhone, removePhone} from './phoneCommands';
 import {runDaemon, type SystemServices} from './startCommand';
 import {activateLicence, printStatus} from './statusCommands';
 import {deleteTemplate, editTemplate, importTemplates, listTemplates} from './templateCommands';
+import {listTemplateVersions, restoreTemplateVersion} from './templateVersionCommands';
 import type {Terminal} from './terminal';
 
 type ProgramOptions = {
@@ -62,7 +63,7 @@ export function createProgram(options: ProgramOptions): Command {
 
   const templates = program
     .command('templates')
-    .description('list, edit, import or delete the templates that sync with your phones');
+    .description('manage the templates that sync with your phones');
   templates
     .command('list')
     .description('list the templates')
@@ -72,6 +73,17 @@ export function createProgram(options: ProgramOptions): Command {
     .description('open a template in your EDITOR')
     .argument('[template]', 'its title, keyword or id; leave it out to create a template')
     .action(reference => editTemplate(getContext(), reference));
+  templates
+    .command('versions')
+    .description('show the last five versions of a template that a sync replaced')
+    .argument('<template>', 'its title, keyword or id')
+    .action(reference => listTemplateVersions(getContext(), reference));
+  templates
+    .command('restore')
+    .description('bring back a version that a sync replaced')
+    .argument('<template>', 'its title, keyword or id')
+    .argument('<version>', 'a number from "templates versions"')
+    .action((reference, version) => restoreTemplateVersion(getContext(), reference, version));
   templates
     .command('import')
     .description('add the templates of a .keychime file')
@@ -90,7 +102,7 @@ export function createProgram(options: ProgramOptions): Command {
     .description("manage this desktop's paid tier")
     .command('activate')
     .description('check a licence key with the server and keep it')
-    .argument('<key>')
+    .argument('<key>', 'issued for the desktop id that "status" shows')
     .action(licenceKey => activateLicence(getContext(), licenceKey));
 
   return program;

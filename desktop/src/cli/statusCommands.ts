@@ -41,6 +41,7 @@ export async function printStatus({terminal, callDaemon}: CommandContext): Promi
   terminal.printText(
     formatTable([
       ['Desktop', `${status.name}, version ${status.version}`],
+      ['Desktop id', status.desktopId],
       ['Addresses', status.addresses.join(', ') || 'not on a local network'],
       ['Sources', status.sourceKinds.join(', ') || 'none'],
       ['Index', `${formatCount(status.itemCount, 'item')}. ${progressText}.`],

@@ -14,7 +14,10 @@ import type {CommandContext} from './CommandContext';
 import {findByReference} from './findByReference';
 import {formatCount, formatShortId, formatTable} from './output';
 
-async function findTemplate({callDaemon}: CommandContext, reference: string): Promise<Template> {
+export async function findTemplate(
+  {callDaemon}: CommandContext,
+  reference: string,
+): Promise<Template> {
   const templates = await callDaemon('listTemplates', {});
   return findByReference(templates, reference, 'template', ({title, keyword}) => [title, keyword]);
 }

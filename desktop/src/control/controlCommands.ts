@@ -4,6 +4,7 @@ import {pairingOfferSchema} from '../state/stateSchemas';
 
 const emptySchema = z.object({});
 const offerReferenceSchema = z.object({secret: z.string()});
+const templateReferenceSchema = z.object({templateId: z.string()});
 
 const backendStatusSchema = z.object({
   isConnected: z.boolean(),
@@ -14,6 +15,7 @@ const backendStatusSchema = z.object({
 });
 
 const daemonStatusSchema = desktopStatusSchema.extend({
+  desktopId: z.string(),
   itemCount: z.int(),
   skippedFiles: z.array(z.object({path: z.string(), reason: z.string()})),
   phoneCount: z.int(),
@@ -41,6 +43,8 @@ const commandSchemas = {
   listPhones: {params: emptySchema, result: z.array(phoneSummarySchema)},
   removePhone: {params: z.object({phoneId: z.string()}), result: z.void()},
   listTemplates: {params: emptySchema, result: z.array(templateSchema)},
+  listTemplateVersions: {params: templateReferenceSchema, result: z.array(templateSchema)},
+  restoreTemplateVersion: {params: z.object({version: templateSchema}), result: z.void()},
   saveTemplate: {
     params: z.object({draft: templateDraftSchema, templateId: z.string().optional()}),
     result: templateSchema,
@@ -51,7 +55,7 @@ const commandSchemas = {
       z.object({title: z.string(), isImported: z.boolean(), notes: z.array(z.string())}),
     ),
   },
-  deleteTemplate: {params: z.object({templateId: z.string()}), result: z.void()},
+  deleteTemplate: {params: templateReferenceSchema, result: z.void()},
   activateLicence: {params: z.object({licenceKey: z.string()}), result: backendStatusSchema},
 };
 

@@ -1,18 +1,14 @@
-import {createHash} from 'node:crypto';
-import {
-  BackendError,
-  deriveDesktopId,
-  formatPairingLink,
-  type DesktopStatus,
-} from '@keychime/protocol';
+import {BackendError, formatPairingLink, type DesktopStatus} from '@keychime/protocol';
 import type {BackendConnection} from '../backend';
 import {getErrorMessage, UserError} from '../errors';
+import {computeHash} from '../lib/computeHash';
 import type {SearchService} from '../search';
 import type {DesktopState} from '../state/openState';
 import type {Phone} from '../state/stateSchemas';
 import type {DaemonControl} from './controlCommands';
 
 type ControlDependencies = {
+  desktopId: string;
   state: DesktopState;
   search: SearchService;
   backend: BackendConnection | undefined;
@@ -21,22 +17,23 @@ type ControlDependencies = {
 
 /** Hexadecimal, because a base64url key can start with a hyphen and read as an option. */
 function getPhoneId({publicKey}: Phone): string {
-  return createHash('sha256').update(publicKey).digest('hex');
+  return computeHash(publicKey);
 }
 
 function describeActivationFailure(error: unknown): string {
   return error instanceof BackendError && ['invalidLicence', 'invalidRequest'].includes(error.code)
-    ? 'This licence key is not valid, or has expired.'
+    ? 'This licence key is not valid for this desktop, or has expired.'
     : `The server could not check the licence key (${getErrorMessage(error)}). Try again later.`;
 }
 
 export function createDaemonControl(dependencies: ControlDependencies): DaemonControl {
-  const {state, search, backend, getStatus} = dependencies;
+  const {desktopId, state, search, backend, getStatus} = dependencies;
   const {identity, phones, pairingOffers, templates} = state;
 
   return {
     getStatus: async () => ({
       ...getStatus(),
+      desktopId,
       itemCount: search.getStatus().itemCount,
       skippedFiles: search.getSkippedFiles(),
       phoneCount: phones.listPairedPhones().length,
@@ -51,7 +48,7 @@ export function createDaemonControl(dependencies: ControlDependencies): DaemonCo
       }
       const {secret} = pairingOffers.createOffer();
       const link = formatPairingLink({
-        desktopId: deriveDesktopId(identity.desktopSecret),
+        desktopId,
         desktopName: name,
         desktopPublicKey: identity.keyPair.publicKey,
         addresses,
@@ -78,6 +75,8 @@ export function createDaemonControl(dependencies: ControlDependencies): DaemonCo
 
     listTemplates: async () =>
       templates.listLiveTemplates().sort((left, right) => left.title.localeCompare(right.title)),
+    listTemplateVersions: async ({templateId}) => templates.history.listVersions(templateId),
+    restoreTemplateVersion: async ({version}) => templates.restoreVersion(version),
     saveTemplate: async ({draft, templateId}) => templates.saveTemplate(draft, templateId),
     importTemplates: async ({entries}) => templates.importTemplates(entries),
     deleteTemplate: async ({templateId}) => templates.deleteTemplate(templateId),

@@ -11,9 +11,7 @@ import {
 } from '@keychime/protocol';
 import type {DesktopState} from '../state/openState';
 import {createErrorReply, type RequestHandler} from './createRequestHandler';
-
-/** Returns the response envelope, or null if no known key opens `envelope`. */
-export type EnvelopeHandler = (envelope: Uint8Array) => Promise<Uint8Array | null>;
+import type {EnvelopeHandler} from './EnvelopeHandler';
 
 type EnvelopeHandlerOptions = {
   state: DesktopState;

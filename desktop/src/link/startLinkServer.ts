@@ -1,7 +1,7 @@
 import {ENVELOPE_CONTENT_TYPE, LINK_PATH, MAX_ENVELOPE_BYTES} from '@keychime/protocol';
 import Fastify from 'fastify';
 import {getErrorMessage, UserError} from '../errors';
-import type {EnvelopeHandler} from './createEnvelopeHandler';
+import type {EnvelopeHandler} from './EnvelopeHandler';
 
 const REQUEST_TIMEOUT_MS = 30_000;
 const MAX_CONNECTIONS = 128;

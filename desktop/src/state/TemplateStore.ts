@@ -3,6 +3,7 @@ import {
   createTemplate,
   createTombstone,
   reviseTemplate,
+  type RevisionContext,
   type Template,
   type TemplateChange,
   type TemplateDraft,
@@ -14,10 +15,12 @@ import {UserError} from '../errors';
 import {getTemplateProblems, getUsedKeywords} from '../templates/getTemplateProblems';
 import {planImport, type ImportOutcome} from '../templates/planImport';
 import type {RecordTable} from './RecordTable';
+import type {TemplateHistory} from './TemplateHistory';
 
 export class TemplateStore implements TemplateLibrary {
   constructor(
     private readonly table: RecordTable<Template>,
+    readonly history: TemplateHistory,
     private readonly getNow: () => number,
   ) {}
 
@@ -32,13 +35,12 @@ export class TemplateStore implements TemplateLibrary {
   async updateTemplates(
     computeChanges: (getTemplate: TemplateLookup) => TemplateChange[],
   ): Promise<void> {
-    const changes = computeChanges(id => this.table.getRecord(id));
-    this.putTemplates(changes.map(change => change.template));
+    this.applyChanges(computeChanges(id => this.table.getRecord(id)));
   }
 
   /** Creates a template, or replaces the content of the one with `templateId`. */
   saveTemplate(draft: TemplateDraft, templateId?: string): Template {
-    const context = {now: this.getNow(), createId: randomUUID};
+    const context = this.createContext();
     const template = templateId
       ? reviseTemplate(this.getTemplate(templateId), draft, context)
       : createTemplate(draft, context);
@@ -51,9 +53,15 @@ export class TemplateStore implements TemplateLibrary {
     return template;
   }
 
+  /** Like a merge, this accepts a keyword that is in use, and keeps the content that it replaces. */
+  restoreVersion(version: Template): void {
+    const replacedTemplate = this.getTemplate(version.id);
+    const template = reviseTemplate(replacedTemplate, version, this.createContext());
+    this.applyChanges([{template, replacedTemplate}]);
+  }
+
   importTemplates(entries: TemplateFileEntry[]): ImportOutcome[] {
-    const context = {now: this.getNow(), createId: randomUUID};
-    const {templates, outcomes} = planImport(entries, this.listTemplates(), context);
+    const {templates, outcomes} = planImport(entries, this.listTemplates(), this.createContext());
     this.putTemplates(templates);
     return outcomes;
   }
@@ -70,7 +78,18 @@ export class TemplateStore implements TemplateLibrary {
     return template;
   }
 
+  private createContext(): RevisionContext {
+    return {now: this.getNow(), createId: randomUUID};
+  }
+
+  private applyChanges(changes: TemplateChange[]): void {
+    this.history.addVersions(changes);
+    this.putTemplates(changes.map(change => change.template));
+  }
+
   private putTemplates(templates: Template[]): void {
     this.table.putRecords(templates.map(template => [template.id, template]));
+    const tombstones = templates.filter(template => template.deleted);
+    this.history.deleteVersions(new Set(tombstones.map(({id}) => id)));
   }
 }

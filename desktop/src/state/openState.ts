@@ -15,6 +15,7 @@ import {
   requestRecordSchema,
   type Identity,
 } from './stateSchemas';
+import {TemplateHistory} from './TemplateHistory';
 import {TemplateStore} from './TemplateStore';
 
 const STATE_VERSION = 1;
@@ -57,13 +58,15 @@ async function loadState(database: Database.Database, getNow: () => number): Pro
   const identity = await loadIdentity(identityTable);
   const phones = new PhoneRegistry(new RecordTable(database, 'phones', phoneSchema), getNow);
   const offerTable = new RecordTable(database, 'pairing_offers', pairingOfferSchema);
+  const templateTable = new RecordTable(database, 'templates', templateSchema);
+  const versionTable = new RecordTable(database, 'template_versions', z.array(templateSchema));
   return {
     identity,
     saveLicenceKey: licenceKey => identityTable.putRecord(IDENTITY_ID, {...identity, licenceKey}),
     phones,
     pairingOffers: new PairingOffers(offerTable, phones, getNow),
     requestLog: new RequestLog(new RecordTable(database, 'requests', requestRecordSchema), getNow),
-    templates: new TemplateStore(new RecordTable(database, 'templates', templateSchema), getNow),
+    templates: new TemplateStore(templateTable, new TemplateHistory(versionTable), getNow),
     close: () => database.close(),
   };
 }

@@ -79,6 +79,15 @@ it('says in the status that the paid tier is unavailable without a backendUrl', 
   expect(commandLine.getOutput()).toMatch(/no backendUrl.*unavailable/);
 });
 
+it('prints the desktopId, for which a licence key is issued, in the status', async () => {
+  const desktop = await startTestDesktop();
+  const commandLine = createCommandLine(desktop.dataDirectory);
+
+  await commandLine.runCommand('status');
+
+  expect(commandLine.getOutput()).toContain(desktop.getDaemon().desktopId);
+});
+
 it.each([
   [true, 'approved'],
   [false, 'refused'],
