@@ -34,6 +34,9 @@ async function fetchManifest(
     if (result.type !== 'manifest') {
       throw new Error(`Sync step "compare" returned type "${result.type}"`);
     }
+    if (result.nextAfterId !== undefined && result.nextAfterId <= (afterId ?? '')) {
+      throw new Error(`nextAfterId "${result.nextAfterId}" does not follow afterId "${afterId}"`);
+    }
     entries.push(...result.entries);
     afterId = result.nextAfterId;
   } while (afterId !== undefined);
@@ -61,6 +64,9 @@ async function exchangeRecords(
     const result = await sendRequest({step: 'exchange', templates, requestedIds});
     if (result.type !== 'records') {
       throw new Error(`Sync step "exchange" returned type "${result.type}"`);
+    }
+    if (result.remainingIds.length > 0 && result.remainingIds.length >= requestedIds.length) {
+      throw new Error(`remainingIds is not shorter than the ${requestedIds.length} requestedIds`);
     }
     summary.sentCount += templates.length;
     summary.changedCount += await mergeIntoLibrary(library, result.templates);

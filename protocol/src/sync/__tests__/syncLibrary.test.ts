@@ -168,6 +168,28 @@ it('reports a record above the page limit and syncs the others', async () => {
   expect(desktop.listTemplates()).toEqual([ORIGINAL]);
 });
 
+it('fails when the desktop repeats a manifest page', async () => {
+  const sync = syncLibrary(createMemoryLibrary(), async () => ({
+    type: 'manifest',
+    entries: [],
+    nextAfterId: 'a',
+  }));
+
+  await expect(sync).rejects.toThrow('nextAfterId "a"');
+});
+
+it('fails when the desktop defers every requested record', async () => {
+  const sendRequest = createTransport(createMemoryLibrary([ORIGINAL]));
+
+  const sync = syncLibrary(createMemoryLibrary(), async params =>
+    params.step === 'exchange'
+      ? {type: 'records', templates: [], remainingIds: params.requestedIds}
+      : sendRequest(params),
+  );
+
+  await expect(sync).rejects.toThrow('remainingIds');
+});
+
 it('hashes the example record of docs/protocol.md to the documented value', async () => {
   expect(await createManifest([ORIGINAL])).toMatchObject([{hash: 'PEfxjyaLSLxLRzRStswwMw'}]);
 });
