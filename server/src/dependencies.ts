@@ -5,7 +5,7 @@ export type Subscription = {period: BillingPeriod; expiresAt: number};
 
 export type ReceiptVerifier = {
   /** Returns null if the purchase grants nothing. Throws `invalidReceipt` if it is not genuine. */
-  verifyReceipt(token: string): Promise<Subscription | null>;
+  verifyReceipt(token: string, renewalInfo?: string): Promise<Subscription | null>;
 };
 
 export type LicenceVerifier = {

@@ -17,7 +17,7 @@ program
       .makeOptionMandatory(),
   )
   .option('--last-day <YYYY-MM-DD>', 'last valid day in UTC (default: one period from now)')
-  .option('--desktop-id <id>', 'make the key valid on this desktop only')
+  .requiredOption('--desktop-id <id>', 'the id that "npm run desktop status" shows')
   .action(runLicenceCommand);
 
 program.parseAsync().catch((error: Error) => {

@@ -20,21 +20,30 @@ export function createAppStoreSigner() {
     new X509Certificate(readFileSync(certificatePath)).raw.toString('base64'),
   );
 
+  function signPayload(fields: object): Promise<string> {
+    return new SignJWT({
+      environment: 'Production',
+      originalTransactionId: '1000',
+      productId: 'app.keychime.paid.month',
+      signedDate: Date.now(),
+      ...fields,
+    })
+      .setProtectedHeader({alg: 'ES256', x5c})
+      .sign(createPrivateKey(readFileSync(leaf.keyPath)));
+  }
+
   return {
     rootCertificatePath: root.certificatePath,
     /** Returns the JWS of a monthly production transaction, with `fields` replaced. */
     signTransaction: (fields: object = {}) =>
-      new SignJWT({
+      signPayload({
         bundleId: 'app.keychime',
-        environment: 'Production',
         type: 'Auto-Renewable Subscription',
-        productId: 'app.keychime.paid.month',
-        signedDate: Date.now(),
         expiresDate: Date.parse('2100-01-01T00:00Z'),
         ...fields,
-      })
-        .setProtectedHeader({alg: 'ES256', x5c})
-        .sign(createPrivateKey(readFileSync(leaf.keyPath))),
+      }),
+    /** Returns the JWS of the renewal info of that transaction, with `fields` replaced. */
+    signRenewalInfo: (fields: object) => signPayload({autoRenewStatus: 1, ...fields}),
     close,
   };
 }

@@ -15,10 +15,14 @@ export const wakeRegistrationSchema = z.object({
 
 export const billingPeriodSchema = z.enum(['month', 'year']);
 
+const storeTokenSchema = z.string().min(1).max(16_384);
+
 export const storeReceiptSchema = z.object({
   store: z.enum(['appStore', 'googlePlay']),
   /** The StoreKit 2 transaction JWS, or the Play Billing purchase token. */
-  token: z.string().min(1).max(16_384),
+  token: storeTokenSchema,
+  /** The StoreKit 2 renewal info JWS, which holds the end of a billing grace period. */
+  renewalInfo: storeTokenSchema.optional(),
 });
 
 const licenceProofSchema = z.object({

@@ -3,6 +3,12 @@ import {runServerCommand} from '../../../test/backend/startServerProcess';
 import {createLicenceVerifier} from '../entitlements/licenceKeys';
 
 const LICENCE_SECRET = 'l'.repeat(32);
+const DESKTOP_ID = randomUUID();
+
+function runLicenceCommand(lastDay: string) {
+  const options = ['--period', 'year', '--desktop-id', DESKTOP_ID, '--last-day', lastDay];
+  return runServerCommand(['licence', ...options], {LICENCE_SECRET});
+}
 
 it('exits with status 1 and names each missing variable', () => {
   expect(runServerCommand([], {})).toMatchObject({
@@ -12,13 +18,11 @@ it('exits with status 1 and names each missing variable', () => {
 });
 
 it('prints a licence key that is valid through --last-day', async () => {
-  const {stdout} = runServerCommand(['licence', '--period', 'year', '--last-day', '2099-12-31'], {
-    LICENCE_SECRET,
-  });
+  const {stdout} = runLicenceCommand('2099-12-31');
 
   const licence = await createLicenceVerifier(LICENCE_SECRET).verifyLicence(
     stdout.trim(),
-    randomUUID(),
+    DESKTOP_ID,
   );
 
   expect(licence).toEqual({period: 'year', expiresAt: Date.parse('2100-01-01T00:00Z')});
@@ -28,13 +32,17 @@ it.each([
   ['2020-01-01', 'is in the past'],
   ['01/02/2099', 'YYYY-MM-DD'],
 ])('prints no licence key for --last-day %s', (lastDay, expectedMessage) => {
-  const result = runServerCommand(['licence', '--period', 'year', '--last-day', lastDay], {
-    LICENCE_SECRET,
-  });
+  const result = runLicenceCommand(lastDay);
 
   expect(result).toMatchObject({
     status: 1,
     stdout: '',
     stderr: expect.stringContaining(expectedMessage),
   });
+});
+
+it('prints no licence key without --desktop-id', () => {
+  const result = runServerCommand(['licence', '--period', 'year'], {LICENCE_SECRET});
+
+  expect(result).toMatchObject({stdout: '', stderr: expect.stringContaining('--desktop-id')});
 });

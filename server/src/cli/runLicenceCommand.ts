@@ -9,7 +9,7 @@ const DAY_COUNT_BY_PERIOD = {month: 31, year: 366};
 const optionsSchema = z.object({
   period: billingPeriodSchema,
   lastDay: z.iso.date('Expected a date as YYYY-MM-DD').optional(),
-  desktopId: desktopIdSchema.toLowerCase().optional(),
+  desktopId: desktopIdSchema.toLowerCase(),
 });
 
 /** Prints a licence key on standard output, and its expiry on standard error. */

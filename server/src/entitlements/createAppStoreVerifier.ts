@@ -33,9 +33,18 @@ export function createAppStoreVerifier(options: AppStoreOptions): ReceiptVerifie
     options.appAppleId,
   );
 
+  /** Returns 0 unless `renewalInfo` is genuine and grants this subscription a grace period. */
+  async function getGracePeriodEnd(renewalInfo: string, originalTransactionId?: string) {
+    // Renewal info has no bundle id, so only `originalTransactionId` ties it to this app.
+    const renewal = await verifier.verifyAndDecodeRenewalInfo(renewalInfo).catch(() => null);
+    return renewal && renewal.originalTransactionId === originalTransactionId
+      ? (renewal.gracePeriodExpiresDate ?? 0)
+      : 0;
+  }
+
   return {
-    async verifyReceipt(token) {
-      const {productId, expiresDate, revocationDate} = await verifier
+    async verifyReceipt(token, renewalInfo) {
+      const {productId, expiresDate, revocationDate, originalTransactionId} = await verifier
         .verifyAndDecodeTransaction(token)
         .catch((error: VerificationException) => {
           const reason = VerificationStatus[error.status];
@@ -45,7 +54,10 @@ export function createAppStoreVerifier(options: AppStoreOptions): ReceiptVerifie
       if (period === undefined || expiresDate === undefined || revocationDate !== undefined) {
         return null;
       }
-      return {period, expiresAt: expiresDate};
+      const gracePeriodEnd = renewalInfo
+        ? await getGracePeriodEnd(renewalInfo, originalTransactionId)
+        : 0;
+      return {period, expiresAt: Math.max(expiresDate, gracePeriodEnd)};
     },
   };
 }

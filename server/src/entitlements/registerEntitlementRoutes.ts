@@ -22,7 +22,8 @@ export function registerEntitlementRoutes(
     const proof = entitlementRequestSchema.parse(request.body);
     if ('store' in proof) {
       const store = requireIntegration(integrations, proof.store);
-      return createEntitlement(await store.verifyReceipt(proof.token), tokens.issuePhoneToken);
+      const subscription = await store.verifyReceipt(proof.token, proof.renewalInfo);
+      return createEntitlement(subscription, tokens.issuePhoneToken);
     }
     const {licenceKey, desktopId} = proof;
     const licences = requireIntegration(integrations, 'licences');

@@ -1,15 +1,14 @@
 import {readFileSync} from 'node:fs';
 import {createAppStoreSigner} from '../../../../test/backend/createAppStoreSigner';
-import {trackResources} from '../../../../test/backend/trackResources';
+import {closeAfterTest, setUpBackend} from '../../__tests__/setUpBackend';
 import {createAppStoreVerifier} from '../createAppStoreVerifier';
 
-const closeAfterTest = trackResources();
 const INVALID_RECEIPT = {code: 'invalidReceipt'};
 
 function setUpAppStore({isSandbox = false} = {}) {
-  const {rootCertificatePath, signTransaction} = closeAfterTest(createAppStoreSigner());
+  const {rootCertificatePath, ...signer} = closeAfterTest(createAppStoreSigner());
   const rootCertificate = readFileSync(rootCertificatePath);
-  return {signTransaction, ...createAppStoreVerifier({rootCertificate, appAppleId: 1, isSandbox})};
+  return {...signer, ...createAppStoreVerifier({rootCertificate, appAppleId: 1, isSandbox})};
 }
 
 it.each(['month', 'year'])('returns the period and expiry of the %s product', async period => {
@@ -30,6 +29,40 @@ it.each([
   const {signTransaction, verifyReceipt} = setUpAppStore();
 
   expect(await verifyReceipt(await signTransaction(fields))).toBeNull();
+});
+
+it('answers with the paid tier until the end of a billing grace period', async () => {
+  const {signTransaction, signRenewalInfo, verifyReceipt} = setUpAppStore();
+  const {client, clock} = await setUpBackend({integrations: {appStore: {verifyReceipt}}});
+
+  const entitlement = await client.verifyEntitlement({
+    store: 'appStore',
+    token: await signTransaction({expiresDate: clock.now - 1000}),
+    renewalInfo: await signRenewalInfo({gracePeriodExpiresDate: clock.now + 1000}),
+  });
+
+  expect(entitlement).toMatchObject({tier: 'paid', expiresAt: clock.now + 1000});
+});
+
+it.each([
+  {originalTransactionId: '2000'},
+  {environment: 'Sandbox'},
+  {gracePeriodExpiresDate: undefined},
+  {gracePeriodExpiresDate: 4000},
+])('keeps the expiry of the transaction for renewal info with %p', async fields => {
+  const {signTransaction, signRenewalInfo, verifyReceipt} = setUpAppStore();
+  const token = await signTransaction({expiresDate: 5000});
+  const renewalInfo = await signRenewalInfo({gracePeriodExpiresDate: 9000, ...fields});
+
+  expect(await verifyReceipt(token, renewalInfo)).toMatchObject({expiresAt: 5000});
+});
+
+it('ignores renewal info with a chain from another root certificate', async () => {
+  const {signTransaction, verifyReceipt} = setUpAppStore();
+  const token = await signTransaction({expiresDate: 5000});
+  const renewalInfo = await setUpAppStore().signRenewalInfo({gracePeriodExpiresDate: 9000});
+
+  expect(await verifyReceipt(token, renewalInfo)).toMatchObject({expiresAt: 5000});
 });
 
 it.each([{bundleId: 'com.example'}, {environment: 'Sandbox'}, {environment: 'Xcode'}])(
