@@ -1,4 +1,5 @@
 import {createSecretKey} from 'node:crypto';
+import {BackendError} from '@keychime/protocol';
 import {type JWTPayload, jwtVerify, SignJWT} from 'jose';
 import {DAY_MS} from '../durations';
 
@@ -26,6 +27,18 @@ export function createRelayTokens(tokenSecret: string, getNow: () => number) {
     return result?.payload.role === role ? (result.payload.exp ?? 0) * 1000 : 0;
   }
 
+  /** Returns the expiry of `token`, and caches it if the token is valid. */
+  async function verifyPhoneToken(token: string): Promise<number> {
+    const expiry = await getTokenExpiry(token, 'phone');
+    if (expiry > 0) {
+      if (expiryByPhoneToken.size >= MAX_CACHED_PHONE_TOKENS) {
+        expiryByPhoneToken.clear();
+      }
+      expiryByPhoneToken.set(token, expiry);
+    }
+    return expiry;
+  }
+
   return {
     /** The expiry is rounded up to the UTC day, so that the token identifies no subscriber. */
     issuePhoneToken: (expiresAt: number) =>
@@ -37,20 +50,11 @@ export function createRelayTokens(tokenSecret: string, getNow: () => number) {
     getDesktopExpiry: (token: string, desktopId: string) =>
       getTokenExpiry(token, 'desktop', desktopId),
 
-    async isPhonePaid(token: string): Promise<boolean> {
-      const cachedExpiry = expiryByPhoneToken.get(token);
-      if (cachedExpiry !== undefined) {
-        return cachedExpiry > getNow();
+    async assertPhonePaid(token: string): Promise<void> {
+      const expiry = expiryByPhoneToken.get(token) ?? (await verifyPhoneToken(token));
+      if (expiry <= getNow()) {
+        throw new BackendError('phoneUnpaid', 'The phone has no valid paid tier token');
       }
-      const expiry = await getTokenExpiry(token, 'phone');
-      if (expiry === 0) {
-        return false;
-      }
-      if (expiryByPhoneToken.size >= MAX_CACHED_PHONE_TOKENS) {
-        expiryByPhoneToken.clear();
-      }
-      expiryByPhoneToken.set(token, expiry);
-      return true;
     },
   };
 }

@@ -6,7 +6,7 @@ const MAX_EXCHANGES_PER_DESKTOP = 32;
 
 type RelayLimits = {
   replyTimeoutMs: number;
-  /** The total size of the envelopes in memory above which a new request is refused. */
+  /** The total size of the envelopes in memory above which no further envelope is stored. */
   maxBufferedBytes: number;
 };
 
@@ -29,6 +29,12 @@ type Exchange = {
   /** Set while the phone waits. Receives null if no reply will come. */
   resolveWait: ((reply: Buffer | null) => void) | null;
 };
+
+function sendRequest(exchange: Exchange, frame: Buffer): void {
+  exchange.connection.socket.send(frame, () => {
+    exchange.isRequestFlushed = true;
+  });
+}
 
 /** Matches phones' requests with the replies of the desktops connected to this process. */
 export class Relay {
@@ -81,9 +87,9 @@ export class Relay {
     this.exchanges.set(replyId, exchange);
     this.bufferedBytes += envelope.length;
     connection.exchangeCount++;
-    connection.socket.send(Buffer.concat([Buffer.from(replyId, 'latin1'), envelope]), () => {
-      exchange.isRequestFlushed = true;
-    });
+    // Sending after the current I/O phase lets the 202 leave first and groups the socket writes
+    // of concurrent requests, which lowers both the latency and the CPU time of a round trip.
+    setImmediate(sendRequest, exchange, Buffer.concat([Buffer.from(replyId, 'latin1'), envelope]));
   }
 
   /** Returns the reply once. A second call for the same `replyId` throws `notFound`. */
@@ -138,7 +144,9 @@ export class Relay {
     exchange.reply = frame.subarray(REPLY_ID_LENGTH);
     exchange.byteCount += exchange.reply.length;
     this.bufferedBytes += exchange.reply.length;
-    if (exchange.resolveWait !== null) {
+    // Small requests can have large replies, so admitting requests alone does not bound memory.
+    const isBufferFull = this.bufferedBytes - exchange.byteCount >= this.limits.maxBufferedBytes;
+    if (exchange.resolveWait !== null || isBufferFull) {
       this.endExchange(replyId, exchange);
     }
   }

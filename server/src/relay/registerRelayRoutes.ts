@@ -50,17 +50,16 @@ export function registerRelayRoutes(app: FastifyInstance, options: RelayRouteOpt
     {
       bodyLimit: MAX_RELAY_ENVELOPE_BYTES,
       config: {rateLimit: {max: requestsPerMinute * RELAY_RATE_FACTOR}},
+      // Before the body is read, so that an anonymous client cannot make the server buffer one.
+      preParsing: request => tokens.assertPhonePaid(getBearerToken(request)),
     },
-    async (request, reply) => {
-      if (!(await tokens.isPhonePaid(getBearerToken(request)))) {
-        throw new BackendError('phoneUnpaid', 'The phone has no valid paid tier token');
-      }
+    (request, reply) => {
       if (!Buffer.isBuffer(request.body)) {
         throw new BackendError('unsupportedMediaType', `The body must be ${RELAY_CONTENT_TYPE}`);
       }
       const replyId = getSecretHeader(request, RELAY_HEADERS.replyId);
       relay.forwardRequest(request.params.desktopId, replyId, request.body);
-      reply.code(202);
+      reply.code(202).send();
     },
   );
 

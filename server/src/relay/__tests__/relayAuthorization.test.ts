@@ -1,6 +1,8 @@
 import {once} from 'node:events';
+import {request} from 'node:http';
 import {generateBackendSecret, RELAY_HEADERS} from '@keychime/protocol';
 import {openDesktopSocket, openSocket} from '../../../../test/backend/testSockets';
+import {closeAfterTest} from '../../__tests__/setUpBackend';
 import {DAY_MS} from '../../durations';
 import {createRelayTokens} from '../../entitlements/createRelayTokens';
 import {setUpRelay} from './setUpRelay';
@@ -19,6 +21,18 @@ describe('phone token', () => {
     await expect(relayEnvelope({token: String(desktop.token)})).rejects.toMatchObject({
       code: 'phoneUnpaid',
     });
+  });
+
+  it('refuses a missing token before the body has arrived', async () => {
+    const {url, desktop} = await setUpRelay();
+    const headers = {'content-type': 'application/octet-stream', 'content-length': 1000};
+    const post = request(`${url}/relay/${desktop.desktopId}`, {method: 'POST', headers});
+    closeAfterTest({close: () => post.destroy()});
+
+    post.flushHeaders();
+    const [response] = await once(post, 'response');
+
+    expect(response.statusCode).toBe(402);
   });
 
   it('refuses a previously accepted token after its expiry', async () => {

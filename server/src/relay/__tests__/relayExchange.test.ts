@@ -1,6 +1,11 @@
 import {randomBytes} from 'node:crypto';
 import {once} from 'node:events';
-import {deriveDesktopId, generateBackendSecret, MAX_RELAY_ENVELOPE_BYTES} from '@keychime/protocol';
+import {
+  deriveDesktopId,
+  deriveReplyId,
+  generateBackendSecret,
+  MAX_RELAY_ENVELOPE_BYTES,
+} from '@keychime/protocol';
 import {openDesktopSocket} from '../../../../test/backend/testSockets';
 import {waitUntil} from '../../../../test/backend/waitUntil';
 import {ENVELOPE, setUpRelay} from './setUpRelay';
@@ -133,15 +138,40 @@ it('refuses requests only while maxBufferedBytes is reached', async () => {
   expect(await relayEnvelope()).toEqual(ENVELOPE);
 });
 
-it('completes a request in progress during shutdown, and refuses a new one', async () => {
+it('drops an unclaimed reply when other replies have reached maxBufferedBytes', async () => {
+  const {desktop, postEnvelope, readInbox, replyId} = await setUpRelay({maxBufferedBytes: 100});
+  const secondSecret = generateBackendSecret();
+  await postEnvelope();
+  await postEnvelope({'keychime-reply-id': deriveReplyId(secondSecret)});
+
+  desktop.socket.send(Buffer.from(replyId + 'a'.repeat(100)));
+  desktop.socket.send(Buffer.from(`${deriveReplyId(secondSecret)}b`));
+  desktop.socket.ping();
+  await once(desktop.socket, 'pong');
+
+  expect((await readInbox(secondSecret)).status).toBe(404);
+  expect((await readInbox()).status).toBe(200);
+});
+
+it('completes a request in progress during shutdown', async () => {
   const {desktop, relayEnvelope, close} = await setUpRelay();
   const reply = relayEnvelope();
   const [frame] = await once(desktop.socket, 'message');
 
   const shutdown = close();
-  await expect(relayEnvelope()).rejects.toMatchObject({code: 'overloaded'});
   desktop.socket.send(frame);
 
   expect(await reply).toEqual(ENVELOPE);
   await shutdown;
+});
+
+it('refuses a new request during shutdown', async () => {
+  const {desktop, postEnvelope, readInbox, relayEnvelope, close} = await setUpRelay();
+  desktop.echoRequests();
+  await postEnvelope();
+
+  const shutdown = close();
+
+  await expect(relayEnvelope()).rejects.toMatchObject({code: 'overloaded'});
+  await Promise.all([readInbox(), shutdown]);
 });
