@@ -10,6 +10,14 @@ function encodeRecord(data: unknown): string {
   return JSON.stringify({version: SCHEMA_VERSION, data});
 }
 
+/** Skips the write if every key exists, so that a repeated call succeeds on full storage. */
+async function writeAbsentEntries(storage: KeyValueStorage, entries: Record<string, string>) {
+  const keys = Object.keys(entries);
+  if (keys.length > 0 && Object.values(await storage.getMany(keys)).includes(null)) {
+    await storage.setMany(entries);
+  }
+}
+
 /**
  * Returns a function that reads the valid records among `keys`. A record that fails to parse stays
  * in storage and is also copied to a `damaged/` key, so that a later write cannot destroy it.
@@ -31,9 +39,7 @@ function createRecordReader<Data>(schema: z.ZodType<Data>) {
         damagedCopies[`${DAMAGED_KEY_PREFIX}${key}/${contentHash}`] = json;
       }
     }
-    if (Object.keys(damagedCopies).length > 0) {
-      await storage.setMany(damagedCopies);
-    }
+    await writeAbsentEntries(storage, damagedCopies);
     return records;
   };
 }

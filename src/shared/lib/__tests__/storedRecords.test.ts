@@ -36,3 +36,13 @@ it('reports a damaged record once after repeated reads', async () => {
 
   expect(Object.keys(await readDamagedRecords(storage))).toHaveLength(1);
 });
+
+it('reads past an already copied damaged record when the storage is full', async () => {
+  const storage = createMemoryStorage();
+  await notes.writeRecords(storage, [{id: 'a'}]);
+  await storage.setMany({'note/b': '{'});
+  await notes.readRecords(storage);
+  const fullStorage = {...storage, setMany: () => Promise.reject(new Error('The disk is full.'))};
+
+  expect(await notes.readRecords(fullStorage)).toEqual([{id: 'a'}]);
+});
