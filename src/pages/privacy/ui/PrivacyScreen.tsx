@@ -1,9 +1,10 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
 import type {ScreenProps} from '../../../shared/navigation';
 import {
   Card,
+  Icon,
   Illustration,
   ListRow,
   Screen,
@@ -17,7 +18,11 @@ type Topic = 'calendar' | 'keyboard' | 'desktop' | 'wake' | 'receipt' | 'values'
 function TopicRow({topic, icon}: {topic: Topic; icon: IconName}) {
   return (
     <ListRow
-      icon={icon}
+      leading={
+        <View style={styles.topicIcon}>
+          <Icon name={icon} />
+        </View>
+      }
       title={t(`settings.privacy.${topic}.title`)}
       description={t(`settings.privacy.${topic}.description`)}
     />
@@ -48,5 +53,6 @@ export function PrivacyScreen({navigation}: ScreenProps<'Privacy'>) {
 
 const styles = StyleSheet.create({
   summary: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
+  topicIcon: {alignSelf: 'flex-start'},
   summaryText: {flex: 1},
 });

@@ -2,7 +2,7 @@ import {Children, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../../config';
 
-const MIN_BUTTON_WIDTH = 120;
+const MIN_BUTTON_WIDTH = 104;
 
 /** Lays out buttons side by side, and stacks them when their labels do not fit. */
 export function ButtonRow({children}: {children: ReactNode}) {

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {spacing} from '../../config';
 import {SpringPressable} from '../controls/SpringPressable';
 import {Icon, type IconName} from '../icon/Icon';
@@ -10,11 +10,17 @@ type Props = FieldProps & {value: string; placeholder: string; icon: IconName; o
 /** A field that opens a picker instead of the keyboard. */
 export function PressableField({label, hint, error, value, placeholder, icon, onPress}: Props) {
   const fieldStyles = useFieldStyles();
+
+  function openPicker() {
+    Keyboard.dismiss();
+    onPress();
+  }
+
   return (
     <Field label={label} hint={hint} error={error}>
       <SpringPressable
         aria-label={`${label}, ${value || placeholder}`}
-        onPress={() => onPress()}
+        onPress={openPicker}
         style={[fieldStyles.frame, styles.row, Boolean(error) && fieldStyles.invalidFrame]}>
         <Text color={value ? 'foreground' : 'textSecondary'} style={styles.text}>
           {value || placeholder}

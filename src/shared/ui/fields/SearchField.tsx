@@ -1,4 +1,4 @@
-import {StyleSheet, TextInput, View} from 'react-native';
+import {StyleSheet, TextInput, useWindowDimensions, View} from 'react-native';
 import {sizes, spacing} from '../../config';
 import {t} from '../../i18n';
 import {IconButton} from '../controls/IconButton';
@@ -6,11 +6,22 @@ import {Icon} from '../icon/Icon';
 import {Text} from '../Text';
 import {useFramedInputProps} from './TextField';
 
-type Props = {label: string; value: string; onChangeText(value: string): void; maxLength?: number};
+type Props = {
+  label: string;
+  value: string;
+  onChangeText(value: string): void;
+  onFocus?(): void;
+  maxLength?: number;
+};
 
-export function SearchField({label, value, onChangeText, maxLength}: Props) {
+/** The prompt character and the gap after it. */
+const PROMPT_WIDTH = 20;
+
+export function SearchField({label, value, onChangeText, onFocus, maxLength}: Props) {
+  const {fontScale} = useWindowDimensions();
+  const paddingLeft = spacing.md + PROMPT_WIDTH * fontScale;
   const inputProps = useFramedInputProps(
-    {value, onChangeText, maxLength, style: styles.input},
+    {value, onChangeText, onFocus, maxLength, style: [styles.input, {paddingLeft}]},
     false,
   );
   return (
@@ -44,6 +55,6 @@ export function SearchField({label, value, onChangeText, maxLength}: Props) {
 const styles = StyleSheet.create({
   container: {justifyContent: 'center'},
   prompt: {position: 'absolute', left: spacing.md},
-  input: {paddingLeft: spacing.xxl + 2, paddingRight: sizes.touchTarget},
+  input: {paddingRight: sizes.touchTarget},
   accessory: {position: 'absolute', right: 0, width: sizes.touchTarget, alignItems: 'center'},
 });

@@ -63,17 +63,33 @@ function DropdownField(props: Props) {
   );
 }
 
+/** Holds the selection inside the dialog, because the wheel spins back if its prop arrives late. */
+function WheelForm({value, onChange, ...props}: Props) {
+  const [selectedOption, setSelectedOption] = useState(value);
+
+  return (
+    <>
+      <SystemPicker {...props} value={selectedOption} onChange={setSelectedOption} />
+      <Button label={t('common.done')} onPress={() => onChange(selectedOption)} />
+    </>
+  );
+}
+
 /** iOS: the picker is a wheel, which opens in a dialog. */
 function WheelField(props: Props) {
   const [isOpen, setIsOpen] = useState(false);
-  const closeDialog = () => setIsOpen(false);
+
+  function confirmOption(option: string) {
+    setIsOpen(false);
+    props.onChange(option);
+  }
+
   return (
     <>
       <PressableField {...props} icon="chevron-down" onPress={() => setIsOpen(true)} />
       {isOpen && (
-        <Dialog title={props.label} onDismiss={closeDialog}>
-          <SystemPicker {...props} />
-          <Button label={t('common.done')} onPress={closeDialog} />
+        <Dialog title={props.label} onDismiss={() => setIsOpen(false)}>
+          <WheelForm {...props} onChange={confirmOption} />
         </Dialog>
       )}
     </>

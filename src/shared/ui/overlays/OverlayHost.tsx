@@ -13,7 +13,7 @@ import {Portal} from 'react-native-paper';
 const DialogCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 /**
- * Draws the dialogs of one native screen above it, and hides the screen from TalkBack meanwhile.
+ * Draws the dialogs of one native screen above it, and hides the screen from screen readers.
  * Each screen needs its own host, because an iOS modal covers the views of the root.
  */
 export function OverlayHost({children}: {children: ReactNode}) {
@@ -23,6 +23,7 @@ export function OverlayHost({children}: {children: ReactNode}) {
       <Portal.Host>
         <View
           collapsable={false}
+          accessibilityElementsHidden={dialogCount > 0}
           importantForAccessibility={dialogCount > 0 ? 'no-hide-descendants' : 'auto'}
           style={styles.content}>
           {children}

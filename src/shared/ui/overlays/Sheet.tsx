@@ -15,6 +15,8 @@ import {Text} from '../Text';
 import {createThemedStyles} from '../theme/themeContext';
 
 const CLOSED_INDEX = -1;
+/** The animated index approaches 0 as the sheet opens. */
+const MIN_OPEN_INDEX = -0.01;
 
 type Props = {
   title: string;
@@ -56,10 +58,17 @@ export function Sheet({
   const scrimOpacity = useAnimatedStyle(() => ({opacity: animatedIndex.get() - CLOSED_INDEX}));
   const requestClose = () => (requiresConfirmation ? onClose() : sheetRef.current?.close());
 
+  function handleScrimPress() {
+    // The second tap of a double tap lands on the scrim while the sheet is still opening.
+    if (animatedIndex.get() >= MIN_OPEN_INDEX) {
+      requestClose();
+    }
+  }
+
   return (
     <GestureHandlerRootView onAccessibilityEscape={requestClose}>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, scrimOpacity]}>
-        <Pressable tabIndex={-1} onPress={requestClose} style={styles.scrim} />
+        <Pressable tabIndex={-1} onPress={handleScrimPress} style={styles.scrim} />
       </Animated.View>
       <BottomSheet
         ref={sheetRef}

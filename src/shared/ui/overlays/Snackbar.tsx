@@ -1,5 +1,5 @@
 import {createContext, useCallback, useContext, useState, type ReactNode} from 'react';
-import {AccessibilityInfo, Pressable, View} from 'react-native';
+import {AccessibilityInfo, Pressable, StyleSheet, View} from 'react-native';
 import {Snackbar} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {sizes, spacing} from '../../config';
@@ -24,9 +24,21 @@ export function SnackbarProvider({children}: {children: ReactNode}) {
     setVisibleMessage({...message, id: createId(), onDismiss: () => setVisibleMessage(null)});
   }, []);
 
+  /** A confirmation covers content, so the next touch dismisses it. The touch is never captured. */
+  function dismissConfirmation(): false {
+    setVisibleMessage(message => (message?.isError || message?.action ? message : null));
+    return false;
+  }
+
   return (
     <ShowMessageContext value={showMessage}>
-      <VisibleMessageContext value={visibleMessage}>{children}</VisibleMessageContext>
+      <VisibleMessageContext value={visibleMessage}>
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponderCapture={dismissConfirmation}>
+          {children}
+        </View>
+      </VisibleMessageContext>
     </ShowMessageContext>
   );
 }
