@@ -7,8 +7,8 @@ it.each([
   [{key: ' '}, 'key'],
   [{key: 'a.b'}, 'key'],
   [{key: 'other'}, 'key'],
-  [{type: 'choice', options: ['', ' ']}, 'options'],
-  [{type: 'choice', options: ['a'], defaultValue: 'b'}, 'defaultValue'],
+  [{type: 'choice', options: '\n '}, 'options'],
+  [{type: 'choice', options: 'a', defaultValue: 'b'}, 'defaultValue'],
   [{type: 'number', defaultValue: 'ten'}, 'defaultValue'],
   [{type: 'date', dateFormat: 'YYYY'}, 'dateFormat'],
   [{type: 'date', source: 'today', dayOffset: '1.5'}, 'dayOffset'],
@@ -21,9 +21,16 @@ it.each([
 });
 
 it('drops empty and repeated options', () => {
-  expect(
-    toBlankDraft({...FORM, type: 'choice', options: ['a', '', 'b', 'a']}, 'en-GB').options,
-  ).toEqual(['a', 'b']);
+  expect(toBlankDraft({...FORM, type: 'choice', options: 'a\n\nb\na'}, 'en-GB').options).toEqual([
+    'a',
+    'b',
+  ]);
+});
+
+it('trims a typed option', () => {
+  expect(toBlankDraft({...FORM, type: 'choice', options: 'Yes '}, 'en-GB').options).toEqual([
+    'Yes',
+  ]);
 });
 
 it('keeps an unedited option that spans several lines', () => {
@@ -33,7 +40,7 @@ it('keeps an unedited option that spans several lines', () => {
 });
 
 it('omits the fields of other types', () => {
-  expect(toBlankDraft({...FORM, options: ['a'], location: 'Oslo', amount: '2'}, 'en-GB')).toEqual(
+  expect(toBlankDraft({...FORM, options: 'a', location: 'Oslo', amount: '2'}, 'en-GB')).toEqual(
     buildBlank('name'),
   );
 });

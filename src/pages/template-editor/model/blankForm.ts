@@ -17,8 +17,8 @@ export function toBlankForm(blank: BlankDraft, locale: string) {
     source: blank.source,
     required: blank.required,
     defaultValue: blank.defaultValue ?? '',
-    // Split only when edited, because an imported option can span several lines.
-    options: blank.options ?? [],
+    initialOptions: blank.options ?? [],
+    options: blank.options?.join('\n') ?? '',
     dateFormat: blank.dateFormat ?? 'medium',
     dayOffset: String(blank.dayOffset ?? ''),
     location: blank.location ?? '',
@@ -40,11 +40,19 @@ export function hasDefaultValue({type, source}: BlankForm): boolean {
   return type !== 'photo' && source !== 'today';
 }
 
+/** Splits only edited text, because an imported option can span several lines. */
+function parseOptions({initialOptions, options}: BlankForm): string[] {
+  if (options === initialOptions.join('\n')) {
+    return initialOptions;
+  }
+  return [...new Set(options.split('\n').map(line => line.trim()))].filter(Boolean);
+}
+
 function getTypeFields(form: BlankForm, locale: string): Partial<BlankDraft> {
   const toCurrencyCode = (text: string) => text.trim().toUpperCase() || undefined;
   switch (form.type) {
     case 'choice':
-      return {options: [...new Set(form.options.filter(option => option.trim()))]};
+      return {options: parseOptions(form)};
     case 'weather':
       return {location: form.location.trim() || undefined, temperatureUnit: form.temperatureUnit};
     case 'currency':

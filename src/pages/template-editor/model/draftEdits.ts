@@ -23,6 +23,12 @@ function replaceTokens(body: string, key: string, replacement: string): string {
   );
 }
 
+/** Moves an `offset` inside a token to the end of that token, which would otherwise be split. */
+function skipEnclosingToken(body: string, offset: number): number {
+  const tokens = parseTemplateBody(body).filter(segment => segment.kind === 'token');
+  return tokens.find(({start, end}) => start < offset && offset < end)?.end ?? offset;
+}
+
 /** Replaces `selection` with the token of `key`. Without a selection the token is appended. */
 export function insertToken(
   draft: TemplateDraft,
@@ -34,17 +40,19 @@ export function insertToken(
     const separator = /\S$/.test(body) ? ' ' : '';
     return {...draft, body: body + separator + formatToken(key)};
   }
-  // An offset inside a token moves to the end of that token, which would otherwise be split.
-  const tokens = parseTemplateBody(body).filter(segment => segment.kind === 'token');
-  const adjustOffset = (offset: number) =>
-    tokens.find(({start, end}) => start < offset && offset < end)?.end ?? offset;
-  return {
-    ...draft,
-    body:
-      body.slice(0, adjustOffset(selection.start)) +
-      formatToken(key) +
-      body.slice(adjustOffset(selection.end)),
-  };
+  const textBefore = body.slice(0, skipEnclosingToken(body, selection.start));
+  const textAfter = body.slice(skipEnclosingToken(body, selection.end));
+  return {...draft, body: textBefore + formatToken(key) + textAfter};
+}
+
+/** Returns the cursor at the end of the token that `insertToken` inserts with the same arguments. */
+export function getSelectionAfterInsertion(
+  {body}: TemplateDraft,
+  key: string,
+  selection: TextSelection,
+): TextSelection {
+  const offset = skipEnclosingToken(body, selection.start) + formatToken(key).length;
+  return {start: offset, end: offset};
 }
 
 export function addBlank(draft: TemplateDraft, blank: BlankDraft): TemplateDraft {

@@ -2,6 +2,7 @@ import {
   findUnusedKeyword,
   MAX_BODY_LENGTH,
   MAX_TITLE_LENGTH,
+  truncateText,
   type TemplateDraft,
   type TemplateIssue,
 } from '@keychime/protocol';
@@ -11,11 +12,6 @@ import {addBlank, createBlank, insertToken, removeBlank} from './draftEdits';
 const SUGGESTED_TITLE_WORD_COUNT = 3;
 
 type IssueFix = {label: string; fixedDraft: TemplateDraft};
-
-/** Cuts `text` to `maxLength` UTF-16 units without splitting a surrogate pair. */
-function truncateText(text: string, maxLength: number): string {
-  return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
-}
 
 function suggestTitle(body: string): string {
   const words = body.replace(/[{}]/g, '').trim().split(/\s+/, SUGGESTED_TITLE_WORD_COUNT);

@@ -5,7 +5,7 @@ import {
   type Template,
   type TemplateDraft,
 } from '@keychime/protocol';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {
   addTemplates,
   editTemplate,
@@ -13,6 +13,7 @@ import {
   selectUsedKeywords,
 } from '../../../entities/template';
 import {useAppDispatch, useAppSelector} from '../../../shared/lib';
+import {getSelectionAfterInsertion, insertToken, type TextSelection} from './draftEdits';
 import {addSharedBlank} from './sharedBlanks';
 
 const EMPTY_DRAFT: TemplateDraft = {
@@ -64,6 +65,7 @@ export function useTemplateForm(templateId?: string, shareType?: ShareType) {
   const [initialDraft] = useState(() => createInitialDraft(baseTemplate, shareType));
   const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const selectionRef = useRef<TextSelection>(undefined);
 
   const normalizedDraft = normalizeDraft(draft);
   const issues = validateTemplate(normalizedDraft, usedKeywords);
@@ -81,6 +83,15 @@ export function useTemplateForm(templateId?: string, shareType?: ShareType) {
     updateDraft: (changes: Partial<TemplateDraft>) =>
       setDraft(current => ({...current, ...changes})),
     setDraft,
+    setBodySelection(selection: TextSelection) {
+      selectionRef.current = selection;
+    },
+    insertTokenAtCursor(key: string) {
+      const selection = selectionRef.current;
+      // An input reports no selection change when its text is set from code.
+      selectionRef.current = selection && getSelectionAfterInsertion(draft, key, selection);
+      setDraft(current => insertToken(current, key, selection));
+    },
     /** Returns false if the draft is invalid. Rejects if the write fails. */
     async submitForm(): Promise<boolean> {
       setIsSubmitted(true);
@@ -89,7 +100,7 @@ export function useTemplateForm(templateId?: string, shareType?: ShareType) {
       }
       if (!baseTemplate) {
         await dispatch(addTemplates([normalizedDraft]));
-      } else if (hasChanges) {
+      } else if (hasChanges || !storedTemplate) {
         await dispatch(editTemplate(baseTemplate, normalizedDraft));
       }
       setIsSubmitted(false);

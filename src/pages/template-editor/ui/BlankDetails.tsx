@@ -32,8 +32,8 @@ export function BlankDetails({form, errors, onChange}: Props) {
           label={t('editor.blank.options')}
           hint={t('editor.blank.optionsHint')}
           error={errors.options}
-          value={form.options.join('\n')}
-          onChangeText={text => onChange({options: text.split('\n')})}
+          value={form.options}
+          onChangeText={options => onChange({options})}
         />
       )}
       {hasDateFormat(form) && (

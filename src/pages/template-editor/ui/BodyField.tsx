@@ -1,5 +1,5 @@
 import {formatToken, parseTemplateBody, type TemplateDraft} from '@keychime/protocol';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {getBlankIcon} from '../../../entities/template';
 import {t} from '../../../shared/i18n';
 import {useServices, type HighlightedTextInputProps} from '../../../shared/services';
@@ -11,11 +11,10 @@ import {
   Menu,
   useFramedInputProps,
 } from '../../../shared/ui';
-import {insertToken, type TextSelection} from '../model/draftEdits';
 import type {TemplateForm} from '../model/useTemplateForm';
 import {getFieldIssues, IssueList} from './IssueList';
 
-type Props = {form: TemplateForm; onCreateBlank(selection?: TextSelection): void};
+type Props = {form: TemplateForm; onCreateBlank(): void};
 
 function useBodySpans({body, blanks}: TemplateDraft) {
   const styles = useStyles();
@@ -34,14 +33,12 @@ function useBodySpans({body, blanks}: TemplateDraft) {
 export function BodyField({form, onCreateBlank}: Props) {
   const {HighlightedTextInput} = useServices().views;
   const {draft} = form;
-  const selectionRef = useRef<TextSelection>(undefined);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const spans = useBodySpans(draft);
   const inputProps = useFramedInputProps(
     {multiline: true},
     getFieldIssues(form, 'body').length > 0,
   );
-  const createBlankAtCursor = () => onCreateBlank(selectionRef.current);
 
   return (
     <Field label={t('editor.body')}>
@@ -52,27 +49,25 @@ export function BodyField({form, onCreateBlank}: Props) {
         scrollEnabled={false}
         spans={spans}
         onChangeText={body => form.updateDraft({body})}
-        onSelectionChange={({nativeEvent}) => {
-          selectionRef.current = nativeEvent.selection;
-        }}
+        onSelectionChange={({nativeEvent}) => form.setBodySelection(nativeEvent.selection)}
       />
       <IssueList form={form} field="body" />
       <ChipGroup>
         <Chip
           icon="plus"
           label={t('editor.insertBlank')}
-          onPress={draft.blanks.length > 0 ? () => setIsMenuOpen(true) : createBlankAtCursor}
+          onPress={draft.blanks.length > 0 ? () => setIsMenuOpen(true) : onCreateBlank}
         />
       </ChipGroup>
       {isMenuOpen && (
         <Menu
           title={t('editor.insertBlank')}
           items={[
-            {icon: 'plus', label: t('editor.newBlank'), onPress: createBlankAtCursor},
+            {icon: 'plus', label: t('editor.newBlank'), onPress: onCreateBlank},
             ...draft.blanks.map(blank => ({
               icon: getBlankIcon(blank),
               label: blank.key,
-              onPress: () => form.setDraft(insertToken(draft, blank.key, selectionRef.current)),
+              onPress: () => form.insertTokenAtCursor(blank.key),
             })),
           ]}
           onDismiss={() => setIsMenuOpen(false)}

@@ -1,19 +1,13 @@
 import {getTokenKeys, type BlankDraft} from '@keychime/protocol';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useStackScreenOptions, type ScreenProps} from '../../../shared/navigation';
-import {
-  addBlank,
-  insertToken,
-  removeBlank,
-  replaceBlank,
-  type TextSelection,
-} from '../model/draftEdits';
+import {addBlank, removeBlank, replaceBlank} from '../model/draftEdits';
 import {useTemplateForm} from '../model/useTemplateForm';
 import {BlankEditor} from './BlankEditor';
 import {TemplateFormScreen} from './TemplateFormScreen';
 
-/** Without `blank`, a new blank is created and its token replaces `selection`. */
-type BlankParams = {blank?: BlankDraft; selection?: TextSelection};
+/** Without `blank`, a new blank is created and its token is inserted at the cursor. */
+type BlankParams = {blank?: BlankDraft};
 
 const Stack = createNativeStackNavigator<{TemplateForm: undefined; Blank: BlankParams}>();
 
@@ -22,13 +16,14 @@ export function TemplateEditorScreen({route}: ScreenProps<'TemplateEditor'>) {
   const form = useTemplateForm(route.params?.templateId, route.params?.shareType);
   const {draft, setDraft} = form;
 
-  function applyBlank(editedBlank: BlankDraft, {blank, selection}: BlankParams) {
+  function applyBlank(editedBlank: BlankDraft, {blank}: BlankParams) {
     if (blank) {
       setDraft(replaceBlank(draft, blank.key, editedBlank));
-    } else if (getTokenKeys(draft.body).includes(editedBlank.key)) {
-      setDraft(addBlank(draft, editedBlank));
-    } else {
-      setDraft(insertToken(addBlank(draft, editedBlank), editedBlank.key, selection));
+      return;
+    }
+    setDraft(addBlank(draft, editedBlank));
+    if (!getTokenKeys(draft.body).includes(editedBlank.key)) {
+      form.insertTokenAtCursor(editedBlank.key);
     }
   }
 
@@ -39,7 +34,7 @@ export function TemplateEditorScreen({route}: ScreenProps<'TemplateEditor'>) {
           <TemplateFormScreen
             form={form}
             onEditBlank={blank => navigation.navigate('Blank', {blank})}
-            onCreateBlank={selection => navigation.navigate('Blank', {selection})}
+            onCreateBlank={() => navigation.navigate('Blank', {})}
           />
         )}
       </Stack.Screen>

@@ -18,7 +18,6 @@ import {
   useErrorReporting,
   useSnackbar,
 } from '../../../shared/ui';
-import type {TextSelection} from '../model/draftEdits';
 import type {TemplateForm} from '../model/useTemplateForm';
 import {ActionSection} from './ActionSection';
 import {BodyField} from './BodyField';
@@ -29,7 +28,7 @@ import {VersionsSection} from './VersionsSection';
 type Props = {
   form: TemplateForm;
   onEditBlank(blank: BlankDraft): void;
-  onCreateBlank(selection?: TextSelection): void;
+  onCreateBlank(): void;
 };
 
 export function TemplateFormScreen({form, onEditBlank, onCreateBlank}: Props) {
