@@ -8,7 +8,7 @@ export {createTemplateSearch} from './model/searchTemplates';
 export * from './model/templateSelectors';
 export {templatesReducer} from './model/templateSlice';
 export * from './model/templateStorage';
-export {getBlankIcon, getBlankLabel} from './ui/blankPresentation';
+export {describeSource, getBlankIcon, getBlankLabel} from './ui/blankPresentation';
 export {BlankRow} from './ui/BlankRow';
 export {CurrencyFields} from './ui/CurrencyFields';
 export {HighlightedTokens} from './ui/HighlightedTokens';

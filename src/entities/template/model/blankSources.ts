@@ -35,7 +35,7 @@ function readSource(
     case 'none':
       return '';
     case 'shared':
-      return (blank.type === 'photo' ? content?.imageUri : content?.text) ?? '';
+      return content?.text ?? '';
     case 'clipboard':
       return clipboardText;
     case 'userName':
@@ -50,6 +50,9 @@ function readSource(
 
 /** Returns the value from the source of `blank`, or an empty string if it has none that fits. */
 export function getSourceValue(blank: BlankDraft, context: SourceContext): string {
+  if (blank.type === 'photo') {
+    return (blank.source === 'shared' && context.content?.imageUri) || '';
+  }
   const value = readSource(blank, context);
   if (blank.type === 'number') {
     return isNumberText(value) ? value.trim() : '';

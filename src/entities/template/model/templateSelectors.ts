@@ -1,5 +1,6 @@
 import {normalizeKeyword, type Template} from '@keychime/protocol';
 import {createSelector} from '@reduxjs/toolkit';
+import {createTemplateSearch} from './searchTemplates';
 import {sortTemplates} from './sortTemplates';
 
 const NO_VERSIONS: Template[] = [];
@@ -17,6 +18,8 @@ export function selectTemplate(state: RootState, templateId: string): Template |
 export const selectTemplates = createSelector(selectTemplateRecords, records =>
   sortTemplates([...records.values()].filter(template => !template.deleted)),
 );
+
+export const selectTemplateSearch = createSelector(selectTemplates, createTemplateSearch);
 
 export const selectFavorites = createSelector(selectTemplates, templates =>
   templates.filter(template => template.isFavorite),

@@ -1,4 +1,4 @@
-import type {TemplateDraft} from '@keychime/protocol';
+import {truncateText, type TemplateDraft} from '@keychime/protocol';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../../shared/config';
@@ -19,6 +19,8 @@ type Props = {
 
 /** The content of a template's list row: title, keyword and the start of the body. */
 export function TemplateSummary({template, showsBolt = template.isAction, children}: Props) {
+  const excerpt = truncateText(template.body.trimStart(), EXCERPT_LENGTH).replace(/\s+/g, ' ');
+
   return (
     <View style={styles.summary}>
       <SplitRow>
@@ -35,7 +37,7 @@ export function TemplateSummary({template, showsBolt = template.isAction, childr
         {template.keyword ? <Tag text={template.keyword} /> : null}
       </SplitRow>
       <Text variant="metadata" color="textSecondary" numberOfLines={1}>
-        <HighlightedTokens body={template.body.slice(0, EXCERPT_LENGTH).replace(/\s+/g, ' ')} />
+        <HighlightedTokens body={excerpt} />
       </Text>
       {children}
     </View>

@@ -21,6 +21,14 @@ export function getBlankLabel({label, key}: BlankDraft): string {
   return label || key;
 }
 
+export function describeSource({source, dayOffset}: BlankDraft): string | undefined {
+  if (source === 'today' && dayOffset) {
+    const direction = dayOffset > 0 ? 'future' : 'past';
+    return t(`templates.sourceHints.${direction}`, {count: Math.abs(dayOffset)});
+  }
+  return source === 'none' ? undefined : t(`templates.sourceHints.${source}`);
+}
+
 /** Returns, for example, "Date · today · required". */
 export function describeBlank(blank: BlankDraft): string {
   const details = [
@@ -28,7 +36,7 @@ export function describeBlank(blank: BlankDraft): string {
     blank.location,
     blank.fromCurrency && blank.toCurrency && `${blank.fromCurrency} → ${blank.toCurrency}`,
     blank.options && t('templates.optionCount', {count: blank.options.length}),
-    blank.source !== 'none' && t(`templates.sourceHints.${blank.source}`),
+    describeSource(blank),
     blank.required && t('templates.required'),
   ];
   return details.filter(Boolean).join(' · ');

@@ -1,5 +1,5 @@
 import type {BlankDraft} from '@keychime/protocol';
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {createTestServices, renderApp} from '../../../../test/renderApp';
 import {enterText, pressControl} from '../../../../test/screenActions';
 import {buildBlank} from '../../../../test/templateBuilders';
@@ -46,6 +46,15 @@ it('copies nothing while a required blank is empty', async () => {
   expect(await clipboard.getText()).toBe('');
 });
 
+it('copies a typed value without its trailing space', async () => {
+  const {clipboard} = await openFillSheet();
+  await enterText('value', 'late ');
+
+  await pressControl('Copy');
+
+  expect(await clipboard.getText()).toBe('It is late now');
+});
+
 it('reports text in a number blank', async () => {
   await openFillSheet({type: 'number'});
   await enterText('value', 'ten');
@@ -53,6 +62,21 @@ it('reports text in a number blank', async () => {
   await pressControl('Copy');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter a number.');
+});
+
+it('copies the option that is confirmed in the iOS wheel', async () => {
+  const services = createTestServices();
+  services.device.platformState.setValue('ios');
+  await openFillSheet({type: 'choice', options: ['early', 'late']}, services);
+  await pressControl(/Choose one/);
+  await fireEvent(screen.getAllByLabelText('value').at(-1)!, 'change', {
+    nativeEvent: {newValue: 'late', newIndex: 2},
+  });
+  await pressControl('Done');
+
+  await pressControl('Copy');
+
+  expect(await services.clipboard.getText()).toBe('It is late now');
 });
 
 it('copies a picked date in the format of its blank', async () => {
@@ -72,6 +96,24 @@ it('shares the text together with a chosen photo', async () => {
   await pressControl('Share with photo');
 
   expect(effects.getValue()).toEqual(['Shared “It is now” with 1 photo(s)']);
+});
+
+it.each([{defaultValue: 'file:///data/private.db'}, {source: 'clipboard'}] as const)(
+  'leaves a photo blank with %j empty',
+  async blankFields => {
+    const services = createTestServices();
+    await services.clipboard.setText('https://example.com/pixel.png');
+
+    await openFillSheet({type: 'photo', ...blankFields}, services);
+
+    expect(screen.getByRole('button', {name: /Choose a photo/})).toBeOnTheScreen();
+  },
+);
+
+it('uses a multi-line input for a text blank that is prefilled with a line break', async () => {
+  await openFillSheet({defaultValue: 'Harbour Café\nBristol'});
+
+  expect(screen.getByLabelText('value')).toHaveProp('multiline', true);
 });
 
 it('accepts manual entry when the weather look-up fails', async () => {

@@ -1,32 +1,8 @@
 import type {Blank, Template} from '@keychime/protocol';
-import {useCallback, useEffect, useMemo, useState} from 'react';
-import {selectSettings} from '../../../entities/settings';
-import {findValueIssue, getSourceValue, type BlankValues} from '../../../entities/template';
-import {logError, useAppSelector, useRegionalSettings} from '../../../shared/lib';
-import {useServices, type SharedContent} from '../../../shared/services';
-
-/** Reads the clipboard only if `isNeeded`, because both platforms tell the user about each read. */
-function useClipboardText(isNeeded: boolean): string {
-  const {clipboard} = useServices();
-  const [clipboardText, setClipboardText] = useState('');
-  useEffect(() => {
-    if (isNeeded) {
-      clipboard.getText().then(setClipboardText, logError);
-    }
-  }, [clipboard, isNeeded]);
-  return clipboardText;
-}
-
-function useSourceValues(blanks: Blank[], content?: SharedContent): BlankValues {
-  const {clock} = useServices();
-  const regionalSettings = useRegionalSettings();
-  const userName = useAppSelector(state => selectSettings(state).userName);
-  const clipboardText = useClipboardText(blanks.some(blank => blank.source === 'clipboard'));
-  return useMemo(() => {
-    const context = {now: clock.getNow(), regionalSettings, userName, clipboardText, content};
-    return new Map(blanks.map(blank => [blank.key, getSourceValue(blank, context)]));
-  }, [blanks, clipboardText, clock, content, regionalSettings, userName]);
-}
+import {useCallback, useState} from 'react';
+import {findValueIssue, type BlankValues} from '../../../entities/template';
+import type {SharedContent} from '../../../shared/services';
+import {useSourceValues} from './useSourceValues';
 
 /** Returns a map of blank values and its setter. An undefined value removes the key. */
 function useValueMap(initialValues: Record<string, string> = {}) {
@@ -45,6 +21,11 @@ function useValueMap(initialValues: Record<string, string> = {}) {
   return [values, setValue] as const;
 }
 
+/** A received template must not name a file or URL for the sheet to load and share as a photo. */
+function getDefaultValue({type, defaultValue = ''}: Blank): string {
+  return type === 'photo' ? '' : defaultValue;
+}
+
 /** The value of a blank is its entered text, or else its look-up, its source or its default. */
 export function useFillForm(
   {blanks}: Template,
@@ -54,20 +35,28 @@ export function useFillForm(
   const sourceValues = useSourceValues(blanks, content);
   const [enteredValues, setEnteredValue] = useValueMap(initialValues);
   const [lookupValues, setLookupValue] = useValueMap();
-  const [outputValues, setOutputValues] = useState<BlankValues>();
+  const [usedValues, setUsedValues] = useState<BlankValues>();
   const [activeKey, setActiveKey] = useState<string>();
   const [showsErrors, setShowsErrors] = useState(false);
 
-  const getValue = ({key, defaultValue = ''}: Blank) =>
-    enteredValues.get(key) ?? (lookupValues.get(key) || sourceValues.get(key) || defaultValue);
+  const getPrefilledValue = (blank: Blank) =>
+    lookupValues.get(blank.key) || sourceValues.get(blank.key) || getDefaultValue(blank);
+  const getValue = (blank: Blank) => enteredValues.get(blank.key) ?? getPrefilledValue(blank);
+
+  function getOutputValue(blank: Blank): string {
+    // Phone keyboards append a space to a suggested word.
+    const isTyped = blank.type !== 'choice' && enteredValues.has(blank.key);
+    return isTyped ? getValue(blank).trimEnd() : getValue(blank);
+  }
 
   return {
-    values: new Map(blanks.map(blank => [blank.key, getValue(blank)])),
+    values: new Map(blanks.map(blank => [blank.key, getOutputValue(blank)])),
     activeKey,
     setActiveKey,
     setEnteredValue,
     setLookupValue,
     getValue,
+    getPrefilledValue,
     isFromSource: ({key}: Blank) => !enteredValues.has(key) && Boolean(sourceValues.get(key)),
     getVisibleIssue: (blank: Blank) =>
       showsErrors ? findValueIssue(blank, getValue(blank)) : undefined,
@@ -77,8 +66,8 @@ export function useFillForm(
       return blanks.find(blank => findValueIssue(blank, getValue(blank)));
     },
     /** True if the user entered text that has not been copied, shared or sent since. */
-    hasUnusedInput: enteredValues !== outputValues && [...enteredValues.values()].some(Boolean),
-    markInputUsed: () => setOutputValues(enteredValues),
+    hasUnusedInput: enteredValues !== usedValues && [...enteredValues.values()].some(Boolean),
+    markInputUsed: () => setUsedValues(enteredValues),
   };
 }
 

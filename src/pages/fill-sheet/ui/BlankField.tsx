@@ -1,5 +1,5 @@
 import type {Blank} from '@keychime/protocol';
-import {getBlankLabel} from '../../../entities/template';
+import {describeSource, getBlankLabel} from '../../../entities/template';
 import {t} from '../../../shared/i18n';
 import {SelectField, SIGNED_NUMBER_KEYBOARD, TextField} from '../../../shared/ui';
 import type {FillForm} from '../model/useFillForm';
@@ -8,8 +8,8 @@ import {LookupField} from './LookupField';
 import {PhotoField} from './PhotoField';
 
 function getHint(blank: Blank, form: FillForm): string | undefined {
-  if (blank.source !== 'none' && form.isFromSource(blank)) {
-    return t(`templates.sourceHints.${blank.source}`);
+  if (form.isFromSource(blank)) {
+    return describeSource(blank);
   }
   return blank.required && !form.getValue(blank) ? t('templates.required') : undefined;
 }
@@ -32,7 +32,10 @@ export function BlankField({blank, form}: {blank: Blank; form: FillForm}) {
 
   switch (blank.type) {
     case 'text':
-      return <TextField {...textFieldProps} />;
+      // A single-line input hides line breaks and drops them at the first edit.
+      return (
+        <TextField {...textFieldProps} multiline={form.getPrefilledValue(blank).includes('\n')} />
+      );
     case 'multiline':
       return <TextField {...textFieldProps} multiline />;
     case 'number':

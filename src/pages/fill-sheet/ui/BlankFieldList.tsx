@@ -1,11 +1,21 @@
 import type {Blank} from '@keychime/protocol';
 import {useRef} from 'react';
-import {ScrollView, StyleSheet, View, type ScrollViewInstance} from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollViewInstance,
+} from 'react-native';
 import {spacing} from '../../../shared/config';
 import type {FillForm} from '../model/useFillForm';
 import {BlankField} from './BlankField';
 
+/** One label and its input. Above a keyboard the message preview shrinks to leave this height. */
+const MIN_LIST_HEIGHT = 88;
+
 export function BlankFieldList({blanks, form}: {blanks: Blank[]; form: FillForm}) {
+  const {fontScale} = useWindowDimensions();
   const scrollViewRef = useRef<ScrollViewInstance>(null);
   const fieldOffsetsRef = useRef(new Map<string, number>());
 
@@ -24,7 +34,7 @@ export function BlankFieldList({blanks, form}: {blanks: Blank[]; form: FillForm}
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
       onLayout={revealActiveField}
-      style={styles.list}
+      style={[styles.list, blanks.length > 0 && {minHeight: MIN_LIST_HEIGHT * fontScale}]}
       contentContainerStyle={styles.content}>
       {blanks.map(blank => (
         <View

@@ -7,6 +7,7 @@ export const templates = {
   matchCount_other: '{{count}} matches',
   create: 'New template',
   more: 'More options',
+  longPressHint: 'Touch and hold a template to edit it, send it or make it a favourite.',
   reorder: 'Reorder {{title}}',
   runsOnDesktop: 'Runs on the desktop',
   keywordConflict: 'Another template has this keyword. Change one of them.',
@@ -30,6 +31,10 @@ export const templates = {
     clipboard: 'from clipboard',
     userName: 'your name',
     today: 'today',
+    future_one: 'tomorrow',
+    future_other: 'in {{count}} days',
+    past_one: 'yesterday',
+    past_other: '{{count}} days ago',
   },
   empty: {
     title: 'Type it once',
