@@ -86,3 +86,11 @@ it('reports a damaged record', async () => {
 
   expect(await screen.findByText('1 saved item could not be read')).toBeOnTheScreen();
 });
+
+it('shortens the title of a duplicate by whole characters to fit its suffix', async () => {
+  const {store} = await renderApp(await startWithTemplates([{title: '😀'.repeat(30)}]));
+
+  await chooseFromRowMenu(/^😀/, 'Duplicate');
+
+  expect(getTitles(store)).toContain(`${'😀'.repeat(27)} copy`);
+});

@@ -1,7 +1,7 @@
 import type {Template} from '@keychime/protocol';
 import {memo, useMemo} from 'react';
 import {FlatList} from 'react-native';
-import {createTemplateSearch, selectTemplates} from '../../../entities/template';
+import {selectTemplateSearch} from '../../../entities/template';
 import {t} from '../../../shared/i18n';
 import {useAppSelector} from '../../../shared/lib';
 import {EmptyState, SectionLabel, useAnnouncement} from '../../../shared/ui';
@@ -11,8 +11,7 @@ import {TemplateRow} from './TemplateRow';
 type Props = {query: string; onOpenMenu(template: Template): void};
 
 export const SearchResults = memo(function SearchResults({query, onOpenMenu}: Props) {
-  const templates = useAppSelector(selectTemplates);
-  const searchTemplates = useMemo(() => createTemplateSearch(templates), [templates]);
+  const searchTemplates = useAppSelector(selectTemplateSearch);
   const matches = useMemo(() => searchTemplates(query), [query, searchTemplates]);
   const summary = t('templates.matchCount', {count: matches.length});
   useAnnouncement(summary);

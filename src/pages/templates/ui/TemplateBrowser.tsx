@@ -1,6 +1,8 @@
 import type {Template} from '@keychime/protocol';
 import {useDeferredValue, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useStore} from 'react-redux';
+import {selectTemplateSearch} from '../../../entities/template';
 import {DeleteTemplateDialog} from '../../../features/delete-template';
 import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
@@ -10,15 +12,23 @@ import {TemplateList} from './TemplateList';
 import {TemplateMenu} from './TemplateMenu';
 
 export function TemplateBrowser() {
+  const store = useStore<RootState>();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
   const [menuTemplate, setMenuTemplate] = useState<Template>();
   const [templateToDelete, setTemplateToDelete] = useState<Template>();
+  // Runs while the keyboard opens, so that the first keystroke finds the index memoized.
+  const buildSearchIndex = () => selectTemplateSearch(store.getState());
 
   return (
     <>
       <View style={styles.search}>
-        <SearchField label={t('templates.search')} value={query} onChangeText={setQuery} />
+        <SearchField
+          label={t('templates.search')}
+          value={query}
+          onChangeText={setQuery}
+          onFocus={buildSearchIndex}
+        />
       </View>
       {deferredQuery ? (
         <SearchResults query={deferredQuery} onOpenMenu={setMenuTemplate} />

@@ -1,8 +1,10 @@
 import type {Template} from '@keychime/protocol';
 import {memo} from 'react';
+import {StyleSheet} from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
+import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
-import {SectionLabel} from '../../../shared/ui';
+import {Notice, SectionLabel} from '../../../shared/ui';
 import {useFavoriteReordering} from '../model/useFavoriteReordering';
 import {DamagedDataBanner} from './DamagedDataBanner';
 import {TEMPLATE_LIST_PROPS} from './listProps';
@@ -25,6 +27,8 @@ export const TemplateList = memo(function TemplateList({
           {favoriteCount > 0 && <SectionLabel>{t('templates.favorites')}</SectionLabel>}
         </>
       }
+      ListFooterComponent={<Notice text={t('templates.longPressHint')} />}
+      ListFooterComponentStyle={styles.footer}
       renderItem={({item, index}) => (
         <>
           {index === favoriteCount && <SectionLabel>{t('templates.all')}</SectionLabel>}
@@ -38,3 +42,5 @@ export const TemplateList = memo(function TemplateList({
     />
   );
 });
+
+const styles = StyleSheet.create({footer: {paddingTop: spacing.lg}});

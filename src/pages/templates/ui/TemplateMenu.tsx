@@ -1,4 +1,4 @@
-import {MAX_TITLE_LENGTH, type Template} from '@keychime/protocol';
+import {MAX_TITLE_LENGTH, truncateText, type Template} from '@keychime/protocol';
 import {addTemplates, setFavorite} from '../../../entities/template';
 import {sendTemplateNearby} from '../../../features/send-nearby';
 import {t} from '../../../shared/i18n';
@@ -9,6 +9,11 @@ import {useFavoriteMoves} from '../model/useFavoriteMoves';
 
 type Props = {template: Template; onDelete(): void; onDismiss(): void};
 
+function createCopyTitle(title: string): string {
+  const suffixLength = t('templates.copyTitle', {title: ''}).length;
+  return t('templates.copyTitle', {title: truncateText(title, MAX_TITLE_LENGTH - suffixLength)});
+}
+
 export function TemplateMenu({template, onDelete, onDismiss}: Props) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -17,8 +22,7 @@ export function TemplateMenu({template, onDelete, onDismiss}: Props) {
   const favoriteMoves = useFavoriteMoves(template.id);
 
   async function duplicateTemplate() {
-    const title = t('templates.copyTitle', {title: template.title}).slice(0, MAX_TITLE_LENGTH);
-    await dispatch(addTemplates([{...template, title}]));
+    await dispatch(addTemplates([{...template, title: createCopyTitle(template.title)}]));
     showMessage({text: t('templates.duplicated')});
   }
 
