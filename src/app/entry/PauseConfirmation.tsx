@@ -12,11 +12,11 @@ export function PauseConfirmation({period, onClose}: Props) {
   const dispatch = useAppDispatch();
   const {clock} = useServices();
   const showMessage = useSnackbar();
-  const runReported = useErrorReporting();
+  const runOperation = useErrorReporting();
 
   function confirmPause() {
     onClose();
-    runReported(async () => {
+    runOperation(async () => {
       const isPaused = await dispatch(pauseAlarmsForPeriod(period, clock.getNow()));
       const text = isPaused
         ? t(`transfer.links.paused.${period}`)

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useStore} from 'react-redux';
 import {selectTemplates} from '../../entities/template';
@@ -14,6 +14,7 @@ import {ENTRY_EVENT_TYPES, routeEntryEvent} from '../entry/routeEntryEvent';
 /** Opens the links, files and content that other apps queue, also from before the app started. */
 export function EntryRouter() {
   const navigation = useNavigation<ScreenProps<'Tabs'>['navigation']>();
+  const isFocused = useIsFocused();
   const store = useStore<RootState>();
   const {nativeEvents, appLifecycle} = useServices();
   const showMessage = useSnackbar();
@@ -42,7 +43,9 @@ export function EntryRouter() {
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [appLifecycle, nativeEvents, navigation, showMessage, store]);
 
+  // A dialog below another screen would still take Android's Back button and be dismissed unseen.
   return (
+    isFocused &&
     pausePeriod && (
       <PauseConfirmation period={pausePeriod} onClose={() => setPausePeriod(undefined)} />
     )

@@ -1,4 +1,4 @@
-import {normalizeKeyword, type Template} from '@keychime/protocol';
+import {normalizeKeyword, truncateText, type Template} from '@keychime/protocol';
 import {t} from '../../shared/i18n';
 import {foldText} from '../../shared/lib';
 import type {TemplateReference} from './parseAppLink';
@@ -32,7 +32,7 @@ export function findLinkedTemplate(
     return template ? {template} : {failureText: t('transfer.links.templateDeleted')};
   }
   const [template, otherTemplate] = findByName(templates, reference.name);
-  const name = reference.name.slice(0, MAX_QUOTED_NAME_LENGTH);
+  const name = truncateText(reference.name, MAX_QUOTED_NAME_LENGTH);
   if (otherTemplate) {
     return {failureText: t('transfer.links.templateAmbiguous', {name})};
   }

@@ -41,6 +41,8 @@ it.each([
   ['reordered columns', 'label,notes,snippet,keyword\nA,x,"Best, Zoë\nLeeds",sig'],
   ['semicolons', '"sig";"Best, Zoë\nLeeds";"A"'],
   ['tabs', 'sig\t"Best, Zoë\nLeeds"\tA'],
+  ['a space after each comma', 'sig, "Best, Zoë\nLeeds", A'],
+  ['a space after each semicolon', '"sig"; "Best, Zoë\nLeeds";'],
   ['a delimiter declaration', 'sep=;\nsig;"Best, Zoë\nLeeds";A'],
   ['an unquoted keyword that starts with a semicolon', ';sig,"Best, Zoë\nLeeds"'],
   ['empty rows and columns', '\n,,\nsig,"Best, Zoë\nLeeds",A,,\n,,\n'],
@@ -49,6 +51,10 @@ it.each([
     templates: [EXPECTED_TEMPLATE],
     skippedEntries: [],
   });
+});
+
+it('keeps a leading space in CSV content when another delimiter has none', () => {
+  expect(parseText('a.csv', 'a, indented,A').templates[0]?.body).toBe(' indented');
 });
 
 it('ignores a fourth CSV column that every row has', () => {

@@ -7,18 +7,18 @@ import {useErrorReporting} from '../../../shared/ui';
 /** `token` is null while automation is disabled. */
 export function useAutomationToken() {
   const dispatch = useAppDispatch();
-  const runReported = useErrorReporting();
+  const runOperation = useErrorReporting();
   const [token, setToken] = useState<string | null>(null);
 
   useEffect(() => {
-    runReported(
+    runOperation(
       () => dispatch(readAutomationToken()).then(setToken),
       t('transfer.automation.tokenFailed'),
     );
-  }, [dispatch, runReported]);
+  }, [dispatch, runOperation]);
 
   const setEnabled = (isEnabled: boolean) =>
-    runReported(async () => {
+    runOperation(async () => {
       await dispatch(setAutomationEnabled(isEnabled));
       setToken(await dispatch(readAutomationToken()));
     }, t('transfer.automation.tokenFailed'));

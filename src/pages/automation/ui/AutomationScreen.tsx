@@ -28,7 +28,7 @@ export function AutomationScreen({navigation}: ScreenProps<'Automation'>) {
   const {platform} = useServices().device;
   return (
     <Screen title={t('transfer.automation.title')} onBack={navigation.goBack}>
-      <SectionLabel>{t('transfer.automation.entryPoints')}</SectionLabel>
+      <SectionLabel isFirst>{t('transfer.automation.entryPoints')}</SectionLabel>
       {ENTRY_POINTS.map(({name, icon}) => (
         <ListRow
           key={name}

@@ -6,10 +6,10 @@ import {Icon, RowPressable, Text, useErrorReporting, useSnackbar} from '../../..
 export function CopyRow({label, value}: {label: string; value: string}) {
   const {clipboard} = useServices();
   const showMessage = useSnackbar();
-  const runReported = useErrorReporting();
+  const runOperation = useErrorReporting();
 
   async function copyValue() {
-    if (await runReported(() => clipboard.setText(value), t('transfer.automation.copyFailed'))) {
+    if (await runOperation(() => clipboard.setText(value), t('transfer.automation.copyFailed'))) {
       showMessage({text: t('transfer.automation.copied')});
     }
   }

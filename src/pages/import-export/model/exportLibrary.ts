@@ -7,7 +7,7 @@ import {
 } from '@keychime/protocol';
 import {selectTemplates} from '../../../entities/template';
 import {t} from '../../../shared/i18n';
-import {toLocalDateTime, type AppThunk} from '../../../shared/lib';
+import {toLocalDate, type AppThunk} from '../../../shared/lib';
 
 /** Returns one file, or several if the import would refuse one of that size. */
 function encodeLibrary(templates: Template[]): Uint8Array[] {
@@ -23,10 +23,7 @@ function encodeLibrary(templates: Template[]): Uint8Array[] {
 export const exportLibrary =
   (): AppThunk<Promise<boolean>> =>
   async (_dispatch, getState, {files, clock, device}) => {
-    const date = toLocalDateTime(clock.getNow(), device.getRegionalSettings().timeZone).slice(
-      0,
-      10,
-    );
+    const date = toLocalDate(clock.getNow(), device.getRegionalSettings().timeZone);
     const parts = encodeLibrary(selectTemplates(getState()));
     for (const [index, bytes] of parts.entries()) {
       const name =

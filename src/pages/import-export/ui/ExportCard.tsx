@@ -8,12 +8,12 @@ import {exportLibrary} from '../model/exportLibrary';
 export function ExportCard() {
   const dispatch = useAppDispatch();
   const showMessage = useSnackbar();
-  const runReported = useErrorReporting();
+  const runOperation = useErrorReporting();
   const count = useAppSelector(state => selectTemplates(state).length);
   const [isExporting, startTransition] = useTransition();
 
   async function exportTemplates() {
-    await runReported(async () => {
+    await runOperation(async () => {
       if (await dispatch(exportLibrary())) {
         showMessage({text: t('transfer.files.exported')});
       }

@@ -8,10 +8,10 @@ const SOURCES = ['keychime', 'espanso', 'textExpander', 'raycast', 'alfred', 'ap
 
 export function ImportExportScreen({navigation}: ScreenProps<'ImportExport'>) {
   const {files} = useServices();
-  const runReported = useErrorReporting();
+  const runOperation = useErrorReporting();
 
   const pickFile = () =>
-    runReported(async () => {
+    runOperation(async () => {
       const file = await files.pickFile();
       if (file) {
         navigation.push('ImportPreview', {file});
@@ -23,7 +23,7 @@ export function ImportExportScreen({navigation}: ScreenProps<'ImportExport'>) {
       title={t('transfer.files.title')}
       onBack={navigation.goBack}
       footer={<Button icon="download" label={t('transfer.files.choose')} onPress={pickFile} />}>
-      <SectionLabel>{t('transfer.files.backUp')}</SectionLabel>
+      <SectionLabel isFirst>{t('transfer.files.backUp')}</SectionLabel>
       <ExportCard />
       <SectionLabel>{t('transfer.files.importFrom')}</SectionLabel>
       <Notice text={t('transfer.files.previewHint')} />

@@ -13,7 +13,7 @@ import {useErrorReporting, useSnackbar} from '../../../shared/ui';
 export function useImportPlan(file: ParsedTemplateFile, onImported: () => void) {
   const dispatch = useAppDispatch();
   const showMessage = useSnackbar();
-  const runReported = useErrorReporting();
+  const runOperation = useErrorReporting();
   const [conflictPolicy, setConflictPolicy] = useState<ConflictPolicy>('keepBoth');
   const currentRecords = useAppSelector(selectTemplateRecords);
   // Keeps the closing screen from listing the imported templates as duplicates.
@@ -26,7 +26,7 @@ export function useImportPlan(file: ParsedTemplateFile, onImported: () => void) 
 
   async function confirmImport() {
     setRecordsBeforeImport(records);
-    if (await runReported(() => dispatch(importTemplates(file, conflictPolicy)))) {
+    if (await runOperation(() => dispatch(importTemplates(file, conflictPolicy)))) {
       showMessage({text: t('transfer.preview.imported', {count: plan.items.length})});
       onImported();
     } else {

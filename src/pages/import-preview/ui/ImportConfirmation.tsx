@@ -1,3 +1,4 @@
+import {TEMPLATE_FILE_EXTENSION} from '@keychime/protocol';
 import type {ParsedTemplateFile} from '../../../features/import-templates';
 import {t} from '../../../shared/i18n';
 import {Button, ButtonRow, Screen, SectionLabel, SwitchRow} from '../../../shared/ui';
@@ -29,6 +30,7 @@ export function ImportConfirmation({fileName, parsedFile, onClose}: Props) {
   }
 
   const singleItem = items.length + skippedEntries.length === 1 ? items[0] : undefined;
+  const origin = fileName.endsWith(TEMPLATE_FILE_EXTENSION) ? 'sentToYou' : 'inThisFile';
   const confirmLabel = singleItem
     ? t(`transfer.preview.${singleItem.replacedTemplate ? 'replaceOne' : 'addOne'}`)
     : t('transfer.preview.import', {count: items.length});
@@ -51,7 +53,7 @@ export function ImportConfirmation({fileName, parsedFile, onClose}: Props) {
     <Screen title={title} onClose={onClose} isScrollable={singleItem !== undefined} footer={footer}>
       {singleItem ? (
         <>
-          <SectionLabel>{t('transfer.preview.sentToYou')}</SectionLabel>
+          <SectionLabel isFirst>{t(`transfer.preview.${origin}`)}</SectionLabel>
           <TemplateDetails item={singleItem}>{conflictSwitch}</TemplateDetails>
         </>
       ) : (

@@ -1,25 +1,24 @@
 import {t} from '../../../shared/i18n';
-import type {ScreenProps} from '../../../shared/navigation';
+import {useConfirmedExit, type ScreenProps} from '../../../shared/navigation';
 import {Button, EmptyState, Screen, Spinner, useAnnouncement} from '../../../shared/ui';
 import {useTemplateFile} from '../model/useTemplateFile';
 import {ImportConfirmation} from './ImportConfirmation';
 
-export function ImportPreviewScreen({navigation, route}: ScreenProps<'ImportPreview'>) {
+export function ImportPreviewScreen({route}: ScreenProps<'ImportPreview'>) {
+  const {exitScreen} = useConfirmedExit();
   const {file} = route.params;
   const {fileName} = file;
   const {parsedFile, failureText} = useTemplateFile(file);
   useAnnouncement(failureText);
 
   if (parsedFile) {
-    return (
-      <ImportConfirmation fileName={fileName} parsedFile={parsedFile} onClose={navigation.goBack} />
-    );
+    return <ImportConfirmation fileName={fileName} parsedFile={parsedFile} onClose={exitScreen} />;
   }
   return (
     <Screen
       title={t('transfer.preview.title')}
-      onClose={navigation.goBack}
-      footer={failureText ? <Button label={t('common.done')} onPress={navigation.goBack} /> : null}>
+      onClose={exitScreen}
+      footer={failureText ? <Button label={t('common.done')} onPress={exitScreen} /> : null}>
       {failureText ? (
         <EmptyState
           illustration="interface-essential-file-error"

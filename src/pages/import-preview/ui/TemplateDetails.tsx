@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {BlankRow, HighlightedTokens} from '../../../entities/template';
 import type {ImportItem} from '../../../features/import-templates';
 import {t} from '../../../shared/i18n';
@@ -15,7 +15,9 @@ export function TemplateDetails({item, children}: {item: ImportItem; children?: 
         <Card>
           <Stack gap="sm">
             <SplitRow>
-              <Text variant="rowTitle">{title}</Text>
+              <Text variant="rowTitle" style={styles.title}>
+                {title}
+              </Text>
               {keyword ? <Tag text={keyword} /> : null}
             </SplitRow>
             <Text>
@@ -35,3 +37,5 @@ export function TemplateDetails({item, children}: {item: ImportItem; children?: 
     </View>
   );
 }
+
+const styles = StyleSheet.create({title: {maxWidth: '100%'}});

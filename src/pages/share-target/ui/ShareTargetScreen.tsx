@@ -35,7 +35,7 @@ export function ShareTargetScreen({navigation, route}: ScreenProps<'ShareTarget'
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <>
-            <SectionLabel>{t(`transfer.share.received.${shareType}`)}</SectionLabel>
+            <SectionLabel isFirst>{t(`transfer.share.received.${shareType}`)}</SectionLabel>
             <SharedContentCard content={content} />
             {hasMatches && <SectionLabel>{t('transfer.share.choose')}</SectionLabel>}
           </>

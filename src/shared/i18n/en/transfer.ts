@@ -42,6 +42,7 @@ export const transfer = {
     title: 'Import',
     reading: 'Reading the file',
     details: 'Preview',
+    inThisFile: 'In this file',
     sentToYou: 'Sent to you',
     blankCount_one: '{{count}} blank',
     blankCount_other: '{{count}} blanks',

@@ -1,14 +1,9 @@
-import {MAX_TITLE_LENGTH} from '@keychime/protocol';
+import {MAX_TITLE_LENGTH, truncateText} from '@keychime/protocol';
 
 const MAX_KEY_LENGTH = 40;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 /** A repeated prefix character, the name, and optionally the same character as a suffix. */
 const DELIMITED_TRIGGER = /^([:,.!&/\\@#$~`])\1*(.+?)\1?$/;
-
-/** Never splits a surrogate pair. */
-function truncateText(text: string, maxLength: number): string {
-  return text.length > maxLength ? text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '') : text;
-}
 
 export function toBlankKey(name: string): string {
   const words = name.replace(/[^\p{L}\p{M}\p{N}_-]+/gu, ' ').normalize();

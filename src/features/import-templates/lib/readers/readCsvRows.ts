@@ -15,14 +15,31 @@ function scoreDelimiter(text: string, delimiter: string): number {
 }
 
 // Papa Parse compares only field counts, so it mistakes a keyword prefix `;` for the delimiter.
-function chooseDelimiter(text: string): string | undefined {
+function chooseDelimiter(text: string): string {
   const scores = DELIMITERS.map(delimiter => scoreDelimiter(text, delimiter));
-  return DELIMITERS[scores.indexOf(Math.max(...scores))];
+  return DELIMITERS[scores.indexOf(Math.max(...scores))] ?? ',';
+}
+
+/** Removes the space after each delimiter of a typed table such as `a, "b", c`, if all have one. */
+function removeDelimiterPadding(table: string, delimiter: string): string {
+  // Even indexes are outside quotation marks.
+  const parts = table.split('"');
+  const cells = parts
+    .filter((_part, index) => index % 2 === 0)
+    .join('"')
+    .split(delimiter);
+  if (!cells.slice(1).every(cell => /^( |\n|$)/.test(cell))) {
+    return table;
+  }
+  return parts
+    .map((part, index) => (index % 2 === 0 ? part.replaceAll(`${delimiter} `, delimiter) : part))
+    .join('"');
 }
 
 export function readCsvRows(text: string): string[][] {
-  const table = text.replace(DELIMITER_DECLARATION, '');
-  const delimiter = DELIMITER_DECLARATION.exec(text)?.[1] ?? chooseDelimiter(table);
+  const content = text.replace(DELIMITER_DECLARATION, '');
+  const delimiter = DELIMITER_DECLARATION.exec(text)?.[1] ?? chooseDelimiter(content);
+  const table = removeDelimiterPadding(content, delimiter);
   const rows: string[][] = [];
   Papa.parse<string[]>(table, {
     delimiter,
