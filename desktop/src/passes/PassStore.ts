@@ -4,9 +4,10 @@ import {z} from 'zod';
 import {openPrivateDatabase, type Database} from '../lib/openPrivateDatabase';
 import type {ParsedPass} from './parsePasses';
 
-const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 2;
 
 // A pass that left the list keeps its row, without content, so that it is not announced again.
+// seen_passes has every pass file that was listed; old_mail_passes, those found in old mail.
 const SCHEMA = `
   BEGIN IMMEDIATE;
   CREATE TABLE IF NOT EXISTS passes (
@@ -17,6 +18,11 @@ const SCHEMA = `
     bytes BLOB
   );
   CREATE TABLE IF NOT EXISTS seen_passes (content_hash TEXT PRIMARY KEY);
+  CREATE TABLE IF NOT EXISTS old_mail_passes (
+    content_hash TEXT NOT NULL,
+    sent_at INTEGER NOT NULL,
+    PRIMARY KEY (content_hash, sent_at)
+  );
   CREATE TABLE IF NOT EXISTS mail_sources (
     directory TEXT PRIMARY KEY,
     added_at INTEGER NOT NULL,
@@ -63,10 +69,18 @@ export class PassStore {
       : null;
   }
 
-  /** Returns false if a pass with the same content was seen before. */
-  markPassSeen({summary}: ParsedPass): boolean {
-    const statement = this.database.prepare('INSERT OR IGNORE INTO seen_passes VALUES (?)');
-    return statement.run(summary.contentHash).changes > 0;
+  /** Keeps `pass` from being announced when the mail dated `sentAt` is moved or read again. */
+  addOldMailPass({summary}: ParsedPass, sentAt: number): void {
+    this.database
+      .prepare('INSERT OR IGNORE INTO old_mail_passes VALUES (?, ?)')
+      .run(summary.contentHash, sentAt);
+  }
+
+  isOldMailPass({summary}: ParsedPass, sentAt: number): boolean {
+    const statement = this.database.prepare(
+      'SELECT 1 FROM old_mail_passes WHERE content_hash = ? AND sent_at = ?',
+    );
+    return statement.get(summary.contentHash, sentAt) !== undefined;
   }
 
   /** Adds or updates `pass`. Returns null if it is a duplicate, outdated or has left the list. */
@@ -74,7 +88,7 @@ export class PassStore {
     const summary = {...pass.summary, receivedAt: now};
     return this.database
       .transaction(() => {
-        if (!this.markPassSeen(pass) || this.isObsolete(summary.id, mailDate)) {
+        if (this.isObsolete(summary.id, mailDate) || !this.markPassSeen(summary.contentHash)) {
           return null;
         }
         this.database
@@ -89,10 +103,15 @@ export class PassStore {
       .immediate();
   }
 
-  addMailSource(directory: string, now: number): void {
+  /** Registers `directories` and drops any other, so a source that returns has a first scan again. */
+  replaceMailSources(directories: string[], now: number): void {
+    const json = JSON.stringify(directories);
     this.database
-      .prepare('INSERT OR IGNORE INTO mail_sources (directory, added_at) VALUES (?, ?)')
-      .run(directory, now);
+      .prepare('DELETE FROM mail_sources WHERE directory NOT IN (SELECT value FROM json_each(?))')
+      .run(json);
+    this.database
+      .prepare('INSERT OR IGNORE INTO mail_sources SELECT value, ?, NULL FROM json_each(?)')
+      .run(now, json);
   }
 
   markMailSourceScanned(directory: string, now: number): void {
@@ -110,6 +129,12 @@ export class PassStore {
 
   close(): void {
     this.database.close();
+  }
+
+  /** Returns false if `contentHash` was announced before. */
+  private markPassSeen(contentHash: string): boolean {
+    const statement = this.database.prepare('INSERT OR IGNORE INTO seen_passes VALUES (?)');
+    return statement.run(contentHash).changes > 0;
   }
 
   private isObsolete(id: string, mailDate: number): boolean {
@@ -132,7 +157,7 @@ export function openPassStore(dataDirectory: string): PassStore {
       `${filePath} has format version ${version}; this release supports ${SCHEMA_VERSION}.`,
     );
   }
-  if (version === 0) {
+  if (version < SCHEMA_VERSION) {
     database.exec(SCHEMA);
   }
   return new PassStore(database);

@@ -6,7 +6,7 @@ const RESTART_DELAY_MS = 5000;
 
 type IndexerListener = {onEvent(event: IndexerEvent): void; onError(error: Error): void};
 
-export function forkIndexer(options: IndexerOptions, listener: IndexerListener): ChildProcess {
+function forkIndexer(options: IndexerOptions, listener: IndexerListener): ChildProcess {
   const child = fork(require.resolve('./indexer/main'), {
     execArgv: ['--require', require.resolve('tsx/cjs')],
     stdio: ['ignore', 'ignore', 'inherit', 'ipc'],

@@ -5,12 +5,12 @@ import type {
   SearchQuery,
   SearchResultDetail,
 } from '@keychime/protocol';
+import type {Database} from '../lib/openPrivateDatabase';
 import {IndexReader, type IndexCounts} from './database/IndexReader';
 import {IndexWriter} from './database/IndexWriter';
 import {openIndexDatabase} from './database/openIndexDatabase';
 import type {IndexerEvent, IndexProgress, SkippedFile} from './indexer/messages';
 import {IndexerProcess} from './IndexerProcess';
-import type {Database} from '../lib/openPrivateDatabase';
 import {readFileRange} from './readers/readFileBytes';
 import {deleteExportedMessages, getResultFile, resolveOpenPath} from './resultFiles';
 import {ResultNotFoundError} from './ResultNotFoundError';
@@ -58,7 +58,7 @@ export class SearchService {
 
   async getResultDetail(resultId: string): Promise<SearchResultDetail> {
     const {detail, location} = this.reader.getResult(resultId);
-    return detail.kind === 'file' ? {...detail, size: getResultFile(location).stats.size} : detail;
+    return detail.kind === 'file' ? {...detail, size: getResultFile(location).size} : detail;
   }
 
   async resolveOpenPath(resultId: string): Promise<string> {
@@ -80,7 +80,7 @@ export class SearchService {
       throw new ResultNotFoundError(fileId);
     }
     const file = getResultFile(location);
-    return {bytes: readFileRange(file.path, offset, length), size: file.stats.size};
+    return {bytes: readFileRange(file.path, offset, length), size: file.size};
   }
 
   /** Returns the kinds that have at least one configured directory. */

@@ -1,37 +1,27 @@
-import {rmSync, type Stats} from 'node:fs';
+import {rmSync} from 'node:fs';
 import {mkdir, writeFile} from 'node:fs/promises';
 import path from 'node:path';
+import {hasErrorCode} from '../errors';
 import type {ResultLocation} from './database/IndexReader';
+import {findSourceFile} from './findSourceFile';
 import {readRawMessages} from './readers/readRawMessages';
+import type {SourceFile} from './readers/types';
 import {ResultNotFoundError} from './ResultNotFoundError';
-import {statSourceFile} from './statSourceFile';
 
 const EXPORT_DIRECTORY_NAME = 'opened';
-const EXECUTE_PERMISSIONS = 0o111;
-/** File types that an operating system runs when asked to open them. */
-const PROGRAM_EXTENSION_PATTERN =
-  /\.(appimage|bat|cmd|com|command|cpl|desktop|exe|hta|jar|jse?|lnk|ms[cip]|pif|ps1|pyw?|reg|run|scr|sh|terminal|tool|vb[es]|ws[fh])$/i;
-
-type ResultFile = {path: string; stats: Stats};
+const LOCKED_FILE_CODES = ['EBUSY', 'EPERM', 'ENOTEMPTY'];
 
 /** Checks the file on every use, because it can be replaced by a link after it was indexed. */
-export function getResultFile(location: ResultLocation): ResultFile {
-  const stats = statSourceFile(location.sourceDirectory, location.relativePath);
-  if (!stats) {
+export function getResultFile(location: ResultLocation): SourceFile {
+  const file = findSourceFile(location.sourceDirectory, location.relativePath);
+  if (!file) {
     throw new ResultNotFoundError(location.resultId);
   }
-  return {path: path.join(location.sourceDirectory, location.relativePath), stats};
+  return file;
 }
 
-function isProgram(file: ResultFile): boolean {
-  return path.extname(file.path) === ''
-    ? (file.stats.mode & EXECUTE_PERMISSIONS) !== 0
-    : PROGRAM_EXTENSION_PATTERN.test(file.path);
-}
-
-async function exportMessage(file: ResultFile, location: ResultLocation, dataDirectory: string) {
-  const messages = readRawMessages({path: file.path, size: file.stats.size}, location.byteOffset);
-  for await (const message of messages) {
+async function exportMessage(file: SourceFile, location: ResultLocation, dataDirectory: string) {
+  for await (const message of readRawMessages(file, location.byteOffset)) {
     if (message.fingerprint === location.fingerprint) {
       const exportDirectory = path.join(dataDirectory, EXPORT_DIRECTORY_NAME);
       const exportPath = path.join(exportDirectory, `${location.resultId}.eml`);
@@ -45,18 +35,23 @@ async function exportMessage(file: ResultFile, location: ResultLocation, dataDir
 
 /**
  * Returns the path to hand to the operating system. A Maildir or mbox message has no file type
- * that a mail client opens, so it is copied to an `.eml` file. A program is never run: its
- * directory is opened.
+ * that a mail client opens, so it is copied to an `.eml` file.
  */
 export async function resolveOpenPath(location: ResultLocation, dataDirectory: string) {
   const file = getResultFile(location);
-  if (location.kind !== 'mail') {
-    return isProgram(file) ? path.dirname(file.path) : file.path;
-  }
-  const openablePattern = process.platform === 'darwin' ? /\.emlx?$/i : /\.eml$/i;
-  return openablePattern.test(file.path) ? file.path : exportMessage(file, location, dataDirectory);
+  const mailFilePattern = process.platform === 'darwin' ? /\.emlx?$/i : /\.eml$/i;
+  return location.kind === 'mail' && !mailFilePattern.test(file.path)
+    ? exportMessage(file, location, dataDirectory)
+    : file.path;
 }
 
 export function deleteExportedMessages(dataDirectory: string): void {
-  rmSync(path.join(dataDirectory, EXPORT_DIRECTORY_NAME), {recursive: true, force: true});
+  try {
+    rmSync(path.join(dataDirectory, EXPORT_DIRECTORY_NAME), {recursive: true, force: true});
+  } catch (error) {
+    // Windows locks a message that is open in a mail client. The next start deletes it.
+    if (!LOCKED_FILE_CODES.some(code => hasErrorCode(error, code))) {
+      throw error;
+    }
+  }
 }

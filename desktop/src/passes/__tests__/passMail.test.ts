@@ -3,7 +3,8 @@ import path from 'node:path';
 import {deliverPassMail} from '../../../../dev/desktop/sample-data';
 import {createPassFile, SAMPLE_PASSES} from '../../../../dev/desktop/sample-data/createPassFile';
 import {waitUntil} from '../../../../test/backend/waitUntil';
-import {createMail, createSource, trackResource} from '../../search/__tests__/setUpSearch';
+import {trackResource} from '../../__tests__/support/testResources';
+import {createMail, createSource} from '../../search/__tests__/setUpSearch';
 import {openPassStore} from '..';
 
 const TICKET = createPassFile(SAMPLE_PASSES.eventTicket);
@@ -55,27 +56,44 @@ it('lists the passes that arrived while the service was closed newest first', as
   ]);
 });
 
-it('announces a pass that Apple Mail stores outside its message', async () => {
-  const source = createSource('mail');
+it.each([
+  ['attachment', 0],
+  ['message', 1],
+])('announces a pass of Apple Mail when its %s file is written last', async (_, existingIndex) => {
+  const files = Object.entries({
+    'Data/Messages/7.partial.emlx': `999\n${createMail({date: Date.now()})}`,
+    'Data/Attachments/7/2/ticket.pkpass': TICKET,
+  });
+  const source = createSource('mail', Object.fromEntries(files.splice(existingIndex, 1)));
   const onNewPass = jest.fn();
   await source.openService({onNewPass});
 
-  source.writeFile('Data/Messages/7.partial.emlx', `999\n${createMail({date: Date.now()})}`);
-  source.writeFile('Data/Attachments/7/2/ticket.pkpass', TICKET);
+  files.forEach(([relativePath, content]) => source.writeFile(relativePath, content));
   await waitUntil(() => onNewPass.mock.calls.length > 0);
 
   expect(onNewPass.mock.calls).toMatchObject([[{title: 'Night at the Opera'}]]);
 });
 
-it('does not announce an existing mailbox on the first scan or on a rebuild', async () => {
+it('does not announce an existing mailbox on the first scan', async () => {
   const source = createSource('mail');
   await deliverPassMail(source.directory);
   const onNewPass = jest.fn();
 
-  await (await source.openService({onNewPass})).close();
+  const service = await source.openService({onNewPass});
+
+  expect(service.getStatus()).toMatchObject({processedFileCount: 1, skippedFileCount: 0});
+  expect(onNewPass).not.toHaveBeenCalled();
+});
+
+it('does not announce an existing mailbox when the index is rebuilt', async () => {
+  const source = createSource('mail');
+  await deliverPassMail(source.directory);
+  await (await source.openService()).close();
   for (const suffix of ['', '-wal', '-shm']) {
-    rmSync(path.join(source.dataDirectory, `index-v1.db${suffix}`), {force: true});
+    rmSync(path.join(source.dataDirectory, `index-v2.db${suffix}`), {force: true});
   }
+  const onNewPass = jest.fn();
+
   const service = await source.openService({onNewPass});
 
   expect(service.getStatus()).toMatchObject({processedFileCount: 1, skippedFileCount: 0});

@@ -1,10 +1,11 @@
 import {searchPageSchema, type SearchResult} from '@keychime/protocol';
 import fc from 'fast-check';
+import {trackResource} from '../../__tests__/support/testResources';
 import {IndexReader} from '../database/IndexReader';
 import {IndexWriter} from '../database/IndexWriter';
 import {openIndexDatabase} from '../database/openIndexDatabase';
 import {tokenizeText} from '../text/foldText';
-import {createSource, trackResource} from './setUpSearch';
+import {createSource} from './setUpSearch';
 
 /** Each note is newer than the previous one unless it is given a date. */
 function createIndex(...texts: string[]) {
@@ -50,6 +51,7 @@ it.each([
   ['lisbon', '✈️Lisbon🥰', ['Lisbon']],
   ["it's", 'Yes, it’s here', ['it’s']],
   ['ana@example.com', 'Write to ana@example.com', ['ana@example.com']],
+  ['lisbon', 'Lis\u00adbon', ['Lisbon']],
   ['after', 'before\0after', ['after']],
 ])('finds and highlights %s in "%s"', (query, text, expectedWords) => {
   const index = createIndex(text, 'unrelated 京都の東');

@@ -1,11 +1,8 @@
-import {mkdirSync, writeFileSync} from 'node:fs';
+import {mkdirSync, renameSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {formatMail, type Mail} from '../../../../dev/desktop/sample-data/formatMail';
-import {createTemporaryDirectory} from '../../../../test/backend/createTemporaryDirectory';
-import {trackResources} from '../../../../test/backend/trackResources';
+import {createTestDirectory, trackResource} from '../../__tests__/support/testResources';
 import {openSearchService, sourcesSchema, type SearchService, type Sources} from '..';
-
-export const trackResource = trackResources();
 
 export const DEFAULT_MAIL: Mail = {
   from: 'Ana <ana@example.com>',
@@ -27,7 +24,7 @@ export function createSource(
   section: keyof Sources,
   files: Record<string, string | Uint8Array> = {},
 ) {
-  const rootDirectory = trackResource(createTemporaryDirectory()).directory;
+  const rootDirectory = createTestDirectory();
   const directory = path.join(rootDirectory, 'Source');
   const dataDirectory = path.join(rootDirectory, 'data');
   const sources = sourcesSchema.parse({[section]: [directory]});
@@ -36,9 +33,12 @@ export function createSource(
     return path.join(directory, relativePath);
   }
 
+  /** Atomic, so that a running indexer never reads a partial file. */
   function writeFile(relativePath: string, content: string | Uint8Array): void {
     mkdirSync(path.dirname(getPath(relativePath)), {recursive: true});
-    writeFileSync(getPath(relativePath), content);
+    const temporaryPath = path.join(rootDirectory, 'partial');
+    writeFileSync(temporaryPath, content);
+    renameSync(temporaryPath, getPath(relativePath));
   }
 
   async function openService(options: Partial<Parameters<typeof openSearchService>[0]> = {}) {

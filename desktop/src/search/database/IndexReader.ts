@@ -9,18 +9,22 @@ import {
   type SearchResultDetail,
 } from '@keychime/protocol';
 import {z} from 'zod';
-import type {SkippedFile} from '../indexer/messages';
 import type {Database} from '../../lib/openPrivateDatabase';
+import type {SkippedFile} from '../indexer/messages';
 import {ResultNotFoundError} from '../ResultNotFoundError';
-import {createSnippet, findHighlights} from '../text/highlightMatches';
+import {createSnippet} from '../text/createSnippet';
+import {findHighlights} from '../text/findHighlights';
 import {buildHighlightPattern, buildMatchExpression, parseQuery} from '../text/parseQuery';
 import {sliceText} from '../text/sliceText';
 
 const MAX_DETAIL_TEXT_LENGTH = 100_000;
+/** Bounds the time of a search: a snippet is taken from this many leading characters of a text. */
+const MAX_SNIPPET_SOURCE_LENGTH = 64_000;
 
 // Copies of an item, such as one message in two mailboxes, share a result_id and are listed once.
 const SEARCH_SQL = `
-  SELECT items.id, result_id AS resultId, properties, metadata, items.text
+  SELECT items.id, result_id AS resultId, properties, metadata,
+    substr(items.text, 1, ${MAX_SNIPPET_SOURCE_LENGTH}) AS text
   FROM item_terms CROSS JOIN items ON items.id = item_terms.rowid
   WHERE item_terms MATCH ? AND item_terms.rowid < CAST(? AS INTEGER) AND NOT EXISTS
     (SELECT 1 FROM items AS copy WHERE copy.result_id = items.result_id AND copy.id > items.id)
@@ -67,7 +71,7 @@ export type ResultLocation = Omit<z.infer<typeof resultRowSchema>, 'properties' 
 
 function createResult(row: z.infer<typeof matchRowSchema>, pattern: RegExp): SearchResult {
   const heading = headingSchema.parse(JSON.parse(row.properties));
-  const snippet = createSnippet([row.text, row.metadata], pattern);
+  const snippet = createSnippet({...row, title: heading.title}, pattern);
   return {
     id: row.resultId,
     ...heading,

@@ -1,4 +1,4 @@
-import {MAX_TEXT_LENGTH} from '../readers/readFileBytes';
+import {MAX_TEXT_LENGTH} from '../readers/limits';
 import type {IndexItem} from '../readers/types';
 import {foldText} from '../text/foldText';
 import {sliceText} from '../text/sliceText';
@@ -6,6 +6,8 @@ import {sliceText} from '../text/sliceText';
 // These limits keep a result's detail inside one envelope.
 const MAX_PROPERTY_LENGTH = 1000;
 const MAX_LIST_LENGTH = 50;
+/** Soft hyphens, which would split a token, and the invisible padding of a mail's preview text. */
+const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\ufeff]|\u034f|\u200c(?!\S)/g;
 
 function limitProperty(_key: string, value: unknown): unknown {
   if (typeof value === 'string') {
@@ -15,14 +17,18 @@ function limitProperty(_key: string, value: unknown): unknown {
 }
 
 /** libsql reads a text column only up to its first NUL character. */
-function limitText(text: string): string {
-  return sliceText(text, 0, MAX_TEXT_LENGTH).replaceAll('\0', ' ').replace(/\r\n?/g, '\n').trim();
+function normalizeText(text: string): string {
+  return sliceText(text, 0, MAX_TEXT_LENGTH)
+    .replaceAll('\0', ' ')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(/\r\n?/g, '\n')
+    .trim();
 }
 
 /** Returns the column values of `item`, and the `terms` for the full-text table. */
 export function serializeItem(item: IndexItem) {
-  const text = limitText(item.text);
-  const metadata = limitText(item.metadata.filter(Boolean).join(' · '));
+  const text = normalizeText(item.text);
+  const metadata = normalizeText(item.metadata.filter(Boolean).join('\n\n'));
   return {
     properties: JSON.stringify(item.properties, limitProperty),
     metadata,

@@ -1,6 +1,7 @@
 import {opendirSync, type Stats} from 'node:fs';
 import {getErrorMessage} from '../../errors';
-import {getFileSignature, indexFile, reportSkippedFile, type IndexContext} from './indexFile';
+import {getFileSignature} from '../findSourceFile';
+import {indexFile, reportSkippedFile, type IndexContext} from './indexFile';
 import {watchSource} from './watchSource';
 
 /** The relative path under which an error of the source directory itself is recorded. */
@@ -19,11 +20,8 @@ export class SourceIndexer {
   constructor(private readonly context: IndexContext) {}
 
   start(dataDirectory: string): void {
-    const {source, passStore, progress} = this.context;
+    const {source, progress} = this.context;
     progress.beginTask();
-    if (source.kind === 'mail') {
-      passStore.addMailSource(source.directory, Date.now());
-    }
     try {
       // The watcher waits for a missing directory without reporting it.
       opendirSync(source.directory).closeSync();

@@ -1,13 +1,12 @@
-import type {Stats} from 'node:fs';
 import path from 'node:path';
 import {SqliteError} from 'libsql';
+import {getErrorMessage} from '../../errors';
 import {detectPasses, type PassStore} from '../../passes';
 import type {IndexWriter} from '../database/IndexWriter';
-import {getErrorMessage} from '../../errors';
+import {findSourceFile} from '../findSourceFile';
 import {SOURCE_FORMATS} from '../readers';
-import type {SourceRecord} from '../readers/types';
+import type {SourceFile, SourceRecord} from '../readers/types';
 import type {Source} from '../sources';
-import {statSourceFile} from '../statSourceFile';
 import type {IndexerEvent} from './messages';
 import type {ProgressTracker} from './ProgressTracker';
 
@@ -19,10 +18,6 @@ export type IndexContext = {
   progress: ProgressTracker;
   sendEvent(event: IndexerEvent): void;
 };
-
-export function getFileSignature({size, mtimeMs, ctimeMs}: Stats): string {
-  return `${size}:${mtimeMs}:${ctimeMs}`;
-}
 
 /** A database error, such as a full disk, is not the file's fault: it ends the process. */
 function getSkipReason(error: unknown): string {
@@ -55,27 +50,14 @@ async function indexRecord(context: IndexContext, fileId: number, record: Source
   }
 }
 
-function describeFile({directory}: Source, relativePath: string, stats: Stats) {
-  return {
-    path: path.join(directory, relativePath),
-    displayDirectory: path.posix.dirname(`${path.basename(directory)}/${relativePath}`),
-    size: stats.size,
-    modifiedAt: Math.floor(stats.mtimeMs),
-  };
-}
-
 /** Adds the file's new records and deletes the vanished ones. An invalid one skips only itself. */
-async function indexRecords(context: IndexContext, relativePath: string, stats: Stats) {
+async function indexRecords(context: IndexContext, file: SourceFile) {
   const {source, sourceId, writer, progress} = context;
-  const {fileId, indexedSize, indexedFingerprints} = writer.beginFile(
-    sourceId,
-    relativePath,
-    stats.size,
-  );
-  const file = {...describeFile(source, relativePath, stats), indexedSize};
+  const {relativePath, size} = file;
+  const {fileId, indexedSize, indexedFingerprints} = writer.beginFile(sourceId, relativePath, size);
   const currentFingerprints = new Set<string>();
   let skipReason: string | undefined;
-  for await (const record of SOURCE_FORMATS[source.kind].readFile(file)) {
+  for await (const record of SOURCE_FORMATS[source.kind].readFile(file, indexedSize)) {
     const {fingerprint} = record;
     if (!indexedFingerprints.has(fingerprint) && !currentFingerprints.has(fingerprint)) {
       skipReason = (await indexRecord(context, fileId, record)) ?? skipReason;
@@ -90,7 +72,7 @@ async function indexRecords(context: IndexContext, relativePath: string, stats: 
     }
   }
   if (skipReason === undefined) {
-    writer.finishFile(fileId, getFileSignature(stats));
+    writer.finishFile(fileId, file.signature);
   } else {
     reportSkippedFile(context, relativePath, skipReason);
   }
@@ -100,9 +82,9 @@ async function indexRecords(context: IndexContext, relativePath: string, stats: 
 export async function indexFile(context: IndexContext, relativePath: string): Promise<void> {
   const {source, sourceId, writer} = context;
   try {
-    const stats = statSourceFile(source.directory, relativePath);
-    if (stats) {
-      await indexRecords(context, relativePath, stats);
+    const file = findSourceFile(source.directory, relativePath);
+    if (file) {
+      await indexRecords(context, file);
     } else {
       writer.deleteFile(sourceId, relativePath);
     }

@@ -12,6 +12,11 @@ function sendEvent(event: IndexerEvent): void {
 function startIndexing({dataDirectory, sources}: IndexerOptions): void {
   const writer = new IndexWriter(openIndexDatabase(dataDirectory));
   const passStore = openPassStore(dataDirectory);
+  const mailSources = sources.filter(source => source.kind === 'mail');
+  passStore.replaceMailSources(
+    mailSources.map(source => source.directory),
+    Date.now(),
+  );
   const progress = new ProgressTracker(writer, current =>
     sendEvent({type: 'progress', progress: current}),
   );

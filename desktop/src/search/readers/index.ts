@@ -1,8 +1,9 @@
 import type {SearchKind} from '@keychime/protocol';
 import {readChatFile} from './readChatFile';
 import {readContactFile} from './readContactFile';
-import {readGenericFile, readNoteFile} from './readDocument';
+import {readGenericFile} from './readGenericFile';
 import {readMailFile} from './readMailFile';
+import {readNoteFile} from './readNoteFile';
 import type {FileReader} from './types';
 
 const ANY_FILE_PATTERN = /./;
@@ -11,7 +12,7 @@ const ANY_FILE_PATTERN = /./;
 export const SOURCE_FORMATS: Record<SearchKind, {filePattern: RegExp; readFile: FileReader}> = {
   // Maildir messages and Thunderbird's mbox files have no extension.
   mail: {filePattern: ANY_FILE_PATTERN, readFile: readMailFile},
-  message: {filePattern: /\.(txt|json)$|WhatsApp[^/]*\.zip$/i, readFile: readChatFile},
+  message: {filePattern: /\.(txt|json|zip)$/i, readFile: readChatFile},
   note: {filePattern: /\.(md|markdown|txt|text)$/i, readFile: readNoteFile},
   file: {filePattern: ANY_FILE_PATTERN, readFile: readGenericFile},
   contact: {filePattern: /\.(vcf|vcard)$/i, readFile: readContactFile},

@@ -1,104 +1,33 @@
-import {decode as decodeQuotedPrintable} from 'libqp';
-import VCard from 'vcf';
 import {computeHash} from '../../lib/computeHash';
 import {decodeText} from '../../lib/decodeText';
+import {createContactItem} from './createContactItem';
+import {listEncodingErrors} from './invalidRecords';
 import {readFileBytes} from './readFileBytes';
-import type {IndexItem, SourceFile, SourceRecord} from './types';
+import type {SourceFile, SourceRecord} from './types';
 
 const CARD_START_PATTERN = /^(?=BEGIN:VCARD)/im;
-/** A vCard 2.1 quoted-printable value continues on the next line after a trailing `=`. */
-const WRAPPED_VALUE_PATTERN = /^[^:\r\n]*QUOTED-PRINTABLE(?:.*= *\r\n(?!END:VCARD))+/gim;
-const FIELD_LABELS = ['fax', 'cell', 'home', 'work', 'main', 'pager'];
+/** Outlook writes unencoded values in the Windows code page, which it names in a parameter. */
+const CHARSET_PATTERN =
+  /^(?![^:\r\n]*QUOTED-PRINTABLE)[^:\r\n]*;CHARSET=(windows-125[0-8]|iso-8859-(?:15|[1-9])|shift_jis|gb2312|big5|ks_c_5601-1987)\b/im;
 
-type CardField = {label: string; components: string[]};
-
-/** The vcf package requires CRLF line ends and does not join quoted-printable lines. */
-function normalizeLines(cardText: string): string {
-  return cardText
-    .replace(/\r*\n|\r/g, '\r\n')
-    .replace(WRAPPED_VALUE_PATTERN, lines => lines.replace(/= *\r\n/g, ''));
-}
-
-function unescapeComponent(component: string): string {
-  return component
-    .replace(/\\(.)/g, (_, character: string) => character.replace(/n/i, '\n'))
-    .trim();
-}
-
-function decodeProperty(property: VCard.Property): CardField {
-  const [, {type = [], encoding, charset}] = property.toJSON();
-  const parameters = [type, encoding].join().toLowerCase();
-  const value = parameters.includes('quoted-printable')
-    ? decodeText(decodeQuotedPrintable(property.valueOf()), charset?.toString())
-    : property.valueOf();
-  return {
-    label: FIELD_LABELS.find(label => parameters.includes(label)) ?? '',
-    components: value.split(/(?<!\\);/).map(unescapeComponent),
-  };
-}
-
-function getFields(card: VCard, propertyName: string): CardField[] {
-  return [card.data[propertyName] ?? []]
-    .flat()
-    .filter(property => property.valueOf())
-    .map(decodeProperty);
-}
-
-function getLabelledValues(card: VCard, propertyName: string) {
-  return getFields(card, propertyName)
-    .map(({label, components}) => ({
-      label,
-      value: components
-        .filter(Boolean)
-        .join(', ')
-        .replace(/^(tel|mailto):/i, ''),
-    }))
-    .filter(({value}) => value);
-}
-
-function getFirstValue(card: VCard, propertyName: string): string {
-  return getLabelledValues(card, propertyName)[0]?.value ?? '';
-}
-
-function getStructuredName(card: VCard): string {
-  const [familyName, givenName, middleName] = getFields(card, 'n')[0]?.components ?? [];
-  return [givenName, middleName, familyName].filter(Boolean).join(' ');
-}
-
-function parseCard(cardText: string): IndexItem {
-  const card = new VCard().parse(normalizeLines(cardText));
-  const organization = getFirstValue(card, 'org');
-  const jobTitle = getFirstValue(card, 'title');
-  const note = getFirstValue(card, 'note');
-  const phones = getLabelledValues(card, 'tel');
-  const emails = getLabelledValues(card, 'email');
-  const addresses = getLabelledValues(card, 'adr');
-  const names = [
-    getFirstValue(card, 'fn'),
-    getStructuredName(card),
-    getFirstValue(card, 'nickname'),
-  ];
-  const title =
-    [...names, organization, emails[0]?.value, phones[0]?.value].find(Boolean) ?? '(No name)';
-  const details = {title, organization, jobTitle, phones, emails, addresses, note};
-  const values = [...addresses, ...phones, ...emails].map(({value}) => value);
-  return {
-    resultId: computeHash(JSON.stringify(details)),
-    properties: {kind: 'contact', ...details},
-    text: [jobTitle, organization, ...values, note].filter(Boolean).join(' · '),
-    metadata: [...names, ...phones.map(({value}) => value.replace(/\D/g, ''))],
-  };
+/** Decodes each card with the character set that it declares. */
+function decodeCards(bytes: Buffer): string {
+  return bytes
+    .toString('latin1')
+    .split(CARD_START_PATTERN)
+    .map(card => decodeText(Buffer.from(card, 'latin1'), CHARSET_PATTERN.exec(card)?.[1]))
+    .join('');
 }
 
 export function readContactFile(file: SourceFile): SourceRecord[] {
-  const cardTexts = decodeText(readFileBytes(file))
-    .split(CARD_START_PATTERN)
-    .filter(text => CARD_START_PATTERN.test(text));
+  const content = decodeCards(readFileBytes(file));
+  const cardTexts = content.split(CARD_START_PATTERN).filter(text => CARD_START_PATTERN.test(text));
   if (cardTexts.length === 0) {
     throw new Error('Not a vCard file: no line starts with BEGIN:VCARD.');
   }
-  return cardTexts.map(text => ({
+  const records = cardTexts.map(text => ({
     fingerprint: computeHash(text),
-    parse: () => ({item: parseCard(text)}),
+    parse: () => ({item: createContactItem(text)}),
   }));
+  return [...records, ...listEncodingErrors(content)];
 }

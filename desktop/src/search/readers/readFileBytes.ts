@@ -1,10 +1,6 @@
 import {closeSync, openSync, readFileSync, readSync} from 'node:fs';
+import {MAX_PARSED_BYTES} from './limits';
 import type {SourceFile} from './types';
-
-/** The number of characters of a body, or bytes of a text file, that are indexed. */
-export const MAX_TEXT_LENGTH = 1024 * 1024;
-/** The limit for anything that is parsed in memory: one mail message, chat export or vCard file. */
-export const MAX_PARSED_BYTES = 128 * 1024 * 1024;
 
 export function readFileBytes({path, size}: Pick<SourceFile, 'path' | 'size'>): Buffer {
   if (size > MAX_PARSED_BYTES) {

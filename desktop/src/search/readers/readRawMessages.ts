@@ -1,5 +1,7 @@
 import {createReadStream} from 'node:fs';
 import {computeHash} from '../../lib/computeHash';
+import {hasThunderbirdDeletedFlag} from './hasThunderbirdDeletedFlag';
+import {parseEmlx} from './parseEmlx';
 import {readFileBytes, readFileRange} from './readFileBytes';
 import {splitMbox, unescapeMboxMessage} from './splitMbox';
 import type {SourceFile} from './types';
@@ -17,15 +19,6 @@ function createRawMessage(bytes: Buffer): RawMessage {
   return {fingerprint: computeHash(bytes), getBytes: () => bytes};
 }
 
-/** An `.emlx` file is a line with a byte count, the message, and a property list. */
-function unwrapEmlx(bytes: Buffer): Buffer {
-  const [countLine, byteCount] = /^(\d+) *\r?\n/.exec(bytes.toString('latin1', 0, 32)) ?? [];
-  if (!countLine) {
-    throw new Error('Not an .emlx file: the first line is not a byte count.');
-  }
-  return bytes.subarray(countLine.length, countLine.length + Number(byteCount));
-}
-
 function hasMboxSignature(filePath: string, offset: number): boolean {
   return readFileRange(filePath, offset, MBOX_SIGNATURE.length).toString() === MBOX_SIGNATURE;
 }
@@ -38,18 +31,19 @@ async function* readMbox(filePath: string, start: number): AsyncGenerator<RawMes
   });
   let byteOffset = start;
   for await (const message of splitMbox(chunks)) {
-    yield {
-      fingerprint: computeHash(`${message.length}\n${message.slice(0, MBOX_FINGERPRINT_BYTES)}`),
-      byteOffset,
-      getBytes: () => unescapeMboxMessage(message),
-    };
+    const head = message.slice(0, MBOX_FINGERPRINT_BYTES);
+    if (!hasThunderbirdDeletedFlag(head)) {
+      const fingerprint = computeHash(`${message.length}\n${head}`);
+      yield {fingerprint, byteOffset, getBytes: () => unescapeMboxMessage(message)};
+    }
     byteOffset += message.length + '\n'.length;
   }
 }
 
 /**
- * Yields the RFC 5322 messages of a file. A mail client's other files yield none. An mbox can have
- * gigabytes, so its messages from `priorityOffset` on come first, and again in file order.
+ * Yields the RFC 5322 messages of a file, except deleted ones. A mail client's other files yield
+ * none. An mbox can have gigabytes, so its messages from `priorityOffset` on come first, and again
+ * in file order.
  */
 export async function* readRawMessages(
   file: Pick<SourceFile, 'path' | 'size'>,
@@ -59,7 +53,10 @@ export async function* readRawMessages(
     return;
   }
   if (/\.emlx$/i.test(file.path)) {
-    yield createRawMessage(unwrapEmlx(readFileBytes(file)));
+    const {message, isDeleted} = parseEmlx(readFileBytes(file));
+    if (!isDeleted) {
+      yield createRawMessage(message);
+    }
   } else if (/\.eml$/i.test(file.path) || MAILDIR_MESSAGE_PATTERN.test(file.path)) {
     yield createRawMessage(readFileBytes(file));
   } else if (hasMboxSignature(file.path, 0)) {

@@ -1,4 +1,4 @@
-import {MAX_PARSED_BYTES} from './readFileBytes';
+import {MAX_PARSED_BYTES} from './limits';
 
 /**
  * A `From ` line with a timestamp, or Thunderbird's bare one, that a header follows. The strict

@@ -3,14 +3,15 @@ import type {PassMail} from '../../passes';
 
 export type SourceFile = {
   path: string;
-  /** The parent directory for display, starting at the source directory's name. */
-  displayDirectory: string;
+  sourceDirectory: string;
+  /** Starts below `sourceDirectory` and has forward slashes on every platform. */
+  relativePath: string;
   /** In bytes. */
   size: number;
-  /** The size when the file was last indexed; 0 if it is new. */
-  indexedSize: number;
   /** In epoch milliseconds. */
   modifiedAt: number;
+  /** From `getFileSignature`. */
+  signature: string;
 };
 
 type OmitDerivedKeys<Detail> = Detail extends unknown
@@ -37,4 +38,8 @@ export type SourceRecord = {
   parse(): RecordContent | Promise<RecordContent>;
 };
 
-export type FileReader = (file: SourceFile) => Iterable<SourceRecord> | AsyncIterable<SourceRecord>;
+/** `indexedSize` is the file's size in bytes when it was last indexed; 0 if it is new. */
+export type FileReader = (
+  file: SourceFile,
+  indexedSize: number,
+) => Iterable<SourceRecord> | AsyncIterable<SourceRecord>;
