@@ -142,6 +142,16 @@ it('answers 413 to a body above the envelope limit', async () => {
   expect(response.status).toBe(413);
 });
 
+it('answers internalError when a result exceeds the envelope limit', async () => {
+  const actions = Array.from({length: MAX_ENVELOPE_BYTES / 60}, (_, index) => ({
+    name: String(index).padEnd(60, '-'),
+    command: ['true'],
+  }));
+  const phone = await (await startTestDesktop({config: {actions}})).pairPhone();
+
+  await expect(phone.callMethod('getStatus', {})).rejects.toMatchObject({code: 'internalError'});
+});
+
 it('runs no action whose text exceeds the envelope limit', async () => {
   const {desktop, phone} = await startPairedDesktop();
 

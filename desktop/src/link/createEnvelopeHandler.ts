@@ -3,6 +3,7 @@ import {
   decodePlaintext,
   encodePlaintext,
   linkRequestSchema,
+  MAX_RESPONSE_PLAINTEXT_BYTES,
   openRequest,
   pairingRequestSchema,
   type DesktopStatus,
@@ -21,13 +22,18 @@ type EnvelopeHandlerOptions = {
 };
 
 const MALFORMED_REPLY = createErrorReply('invalidRequest', 'The plaintext is not a valid request');
+const OVERSIZED_REPLY = createErrorReply('internalError', 'The result does not fit in an envelope');
 
 function encodeReply(reply: LinkReply): Uint8Array {
   if ('error' in reply) {
     return encodePlaintext(reply);
   }
   const {bytes, ...result} = reply.result;
-  return encodePlaintext({result}, isUint8Array(bytes) ? bytes : undefined);
+  const plaintext = encodePlaintext({result}, isUint8Array(bytes) ? bytes : undefined);
+  // The relay closes the socket on an oversized envelope, which would fail every phone's requests.
+  return plaintext.length > MAX_RESPONSE_PLAINTEXT_BYTES
+    ? encodePlaintext(OVERSIZED_REPLY)
+    : plaintext;
 }
 
 /** The single entry point of phone traffic, whether it arrives directly or through the relay. */

@@ -27,6 +27,9 @@ const EMPTY_AAD = new Uint8Array();
 const RESPONSE_NONCE_BYTES = 32;
 const CIPHERTEXT_OFFSET = 1 + suite.kem.encSize;
 
+export const MAX_RESPONSE_PLAINTEXT_BYTES =
+  MAX_ENVELOPE_BYTES - RESPONSE_NONCE_BYTES - suite.aead.tagSize;
+
 export const keyPairSchema = z.object({publicKey: linkKeySchema, privateKey: linkKeySchema});
 
 /** An X25519 key pair in its stored form. */
