@@ -1,6 +1,10 @@
 import {randomUUID} from 'node:crypto';
+import {createTestSchema, DATABASE_PREREQUISITE} from '../../../test/backend/createTestSchema';
+import {describeWithPrerequisite} from '../../../test/backend/describeWithPrerequisite';
 import {runServerCommand} from '../../../test/backend/startServerProcess';
 import {createLicenceVerifier} from '../entitlements/licenceKeys';
+import {closeAfterTest} from './setUpBackend';
+import {setUpProduction} from './setUpProduction';
 
 const LICENCE_SECRET = 'l'.repeat(32);
 const DESKTOP_ID = randomUUID();
@@ -45,4 +49,15 @@ it('prints no licence key without --desktop-id', () => {
   const result = runServerCommand(['licence', '--period', 'year'], {LICENCE_SECRET});
 
   expect(result).toMatchObject({stdout: '', stderr: expect.stringContaining('--desktop-id')});
+});
+
+describeWithPrerequisite('a running server', DATABASE_PREREQUISITE, () => {
+  it('exits with status 0 on SIGTERM while a desktop is connected', async () => {
+    const {databaseUrl} = closeAfterTest(await createTestSchema());
+    const {startInstance, connectPair} = setUpProduction(databaseUrl);
+    const server = await startInstance();
+    await connectPair(server.url);
+
+    expect(await server.close('SIGTERM')).toBe(0);
+  });
 });

@@ -82,16 +82,20 @@ it('keeps a desktop edit when the phone holds the unedited record', async () => 
   ]);
 });
 
-it('reports the version whose content was replaced, but not a favourite change', async () => {
-  const phone = createMemoryLibrary([ORIGINAL, createRecord('b')]);
-  const desktop = createMemoryLibrary([
-    editBody(ORIGINAL, 'Edited', 2000),
-    reviseFavorite(createRecord('b'), 0, 2000),
-  ]);
+it('reports the version whose content was replaced', async () => {
+  const phone = createMemoryLibrary([ORIGINAL]);
 
-  await syncPair(phone, desktop);
+  await syncPair(phone, createMemoryLibrary([editBody(ORIGINAL, 'Edited', 2000)]));
 
   expect(phone.replacedTemplates).toEqual([ORIGINAL]);
+});
+
+it('reports no replaced version for a favourite change', async () => {
+  const phone = createMemoryLibrary([ORIGINAL]);
+
+  await syncPair(phone, createMemoryLibrary([reviseFavorite(ORIGINAL, 0, 2000)]));
+
+  expect(phone.replacedTemplates).toEqual([]);
 });
 
 it('keeps both a text edit and a later reorder from another device', async () => {

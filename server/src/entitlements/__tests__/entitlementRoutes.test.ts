@@ -8,15 +8,21 @@ const expiresAt = Date.parse('2027-02-11T14:23:45Z');
 const desktopId = randomUUID();
 
 describe('store receipt', () => {
-  it('returns the exact expiry, and a token with only a role and the next UTC midnight', async () => {
+  const receipt = {store: 'googlePlay', token: `test-receipt:month:${expiresAt}`} as const;
+
+  it('returns the period and the exact expiry', async () => {
     const {client} = await setUpBackend();
 
-    const entitlement = await client.verifyEntitlement({
-      store: 'googlePlay',
-      token: `test-receipt:month:${expiresAt}`,
-    });
+    const entitlement = await client.verifyEntitlement(receipt);
 
     expect(entitlement).toMatchObject({tier: 'paid', period: 'month', expiresAt});
+  });
+
+  it('returns a token with only a role and the next UTC midnight', async () => {
+    const {client} = await setUpBackend();
+
+    const entitlement = await client.verifyEntitlement(receipt);
+
     expect(decodeJwt(String(entitlement.token))).toEqual({
       role: 'phone',
       exp: Date.parse('2027-02-12T00:00Z') / 1000,
