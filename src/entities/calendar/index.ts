@@ -19,9 +19,12 @@ export {
   getDay,
   getDayEvents,
   getUpcomingEvents,
+  LOOKAHEAD_DAY_COUNT,
   removeDuplicates,
   type Day,
   type TimedEvent,
 } from './model/eventTimes';
 export {readEvents, refreshCalendar} from './model/refreshCalendar';
-export {DayHeading, EventLine} from './ui/EventLine';
+export {CalendarLoading} from './ui/CalendarLoading';
+export {DayHeading} from './ui/DayHeading';
+export {EventLine} from './ui/EventLine';

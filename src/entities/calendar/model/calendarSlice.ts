@@ -73,7 +73,7 @@ export const selectNewCalendars = createSelector(
 
 /** Returns the last known events, without those of a calendar that was disabled since. */
 export const selectEvents = createSelector(
-  [(state: RootState) => state.calendar.events, selectStoredChoices],
+  [(state: RootState) => state.calendar.events, selectChoices],
   (events, choices) => {
     const disabledIds = new Set(
       choices.filter(choice => !choice.enabled).map(choice => choice.calendarId),

@@ -48,23 +48,6 @@ export function EventLine({time, title, isDimmed = false, trailing, children}: P
   );
 }
 
-export function DayHeading({label}: {label: string}) {
-  const rule = (
-    <Text aria-hidden variant="metadata" color="textSecondary">
-      ──
-    </Text>
-  );
-  return (
-    <View style={styles.dayHeading}>
-      {rule}
-      <Text role="heading" variant="metadata" color="textSecondary" style={styles.dayLabel}>
-        {label}
-      </Text>
-      {rule}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   line: {width: '100%'},
   sideBySide: {flexDirection: 'row', gap: spacing.md},
@@ -72,12 +55,4 @@ const styles = StyleSheet.create({
   content: {gap: spacing.xs},
   flexible: {flex: 1},
   title: {maxWidth: '100%'},
-  dayLabel: {flexShrink: 1},
-  dayHeading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.xs,
-  },
 });

@@ -39,12 +39,13 @@ export const alarms = {
     },
     denied: {
       title: 'Calendar access is off',
-      message: 'Keychime cannot see your events. Allow calendar access in the system settings.',
+      message: 'New and changed events get no alarm. Allow calendar access in the system settings.',
       action: 'Open settings',
     },
   },
   calendars: {
     title: 'Calendars',
+    loading: 'Reading your calendars…',
     empty: 'No calendars on this phone',
     emptyMessage: 'Add an account in your calendar app, then check again.',
     checkAgain: 'Check again',
@@ -185,7 +186,6 @@ export const alarms = {
     lastRefresh: 'Last refresh',
     never: 'Never',
     refresh: 'Refresh',
-    refreshed: 'Alarms are up to date',
     recent: 'Recent alarms',
     noRecent: 'Alarms of the last three days will appear here.',
     outcomes: {
