@@ -5,5 +5,6 @@ export * from './model/alarmRulesSlice';
 export * from './model/pause';
 export * from './model/pausesSlice';
 export * from './model/planAlarms';
+export {recoverUnstoredAlarms} from './model/recoverUnstoredAlarms';
 export * from './model/scheduledAlarm';
 export * from './model/scheduleSlice';

@@ -2,7 +2,7 @@ import {createMeeting, parseTime} from '../../../../test/alarmFixtures';
 import snoozeCases from '../../../../test/cases/snooze-limit.json';
 import {applyOutcomes} from '../model/alarmOutcomes';
 import {getSnoozeDurations} from '../model/scheduledAlarm';
-import {createPreviousAlarms, planAt} from './plannerFixtures';
+import {createPreviousAlarms, createRules, planAt} from './plannerFixtures';
 
 const STOPPED_ALARMS = createPreviousAlarms({state: 'stopped'});
 const SNOOZED_ALARMS = createPreviousAlarms({state: 'snoozed', snoozedUntil: parseTime('13:55')});
@@ -21,6 +21,20 @@ describe('delivered alarms', () => {
     const previousAlarms = createPreviousAlarms({state: 'skipped', skipReason: 'missed'});
 
     expect(planAt('13:55', {previousAlarms}).ringTimes).toEqual(['14:00']);
+  });
+
+  it('keeps a missed early alarm ringing after native code deferred it to the start', () => {
+    const {alarms} = planAt('09:00');
+    const alarmIds = alarms.map(({id}) => id);
+
+    const previousAlarms = applyOutcomes(alarms, [
+      {type: 'alarmMissed', alarmIds},
+      {type: 'alarmRang', alarmIds},
+    ]);
+
+    expect(planAt('14:01', {previousAlarms}).alarms).toMatchObject([
+      {fireAt: parseTime('13:50'), state: 'ringing'},
+    ]);
   });
 
   it('keeps an alarm stopped when its event disappears and returns with another id', () => {
@@ -96,6 +110,27 @@ describe('snoozed alarms', () => {
     expect(
       applyOutcomes(alarms, [{type: 'alarmSnoozed', alarmIds, snoozedUntil: parseTime('14:05')}]),
     ).toMatchObject([{state: 'snoozed', snoozedUntil: parseTime('14:00')}]);
+  });
+
+  it('limits a snoozedUntil of previousAlarms to the event start', () => {
+    const previousAlarms = createPreviousAlarms({
+      state: 'snoozed',
+      snoozedUntil: parseTime('14:05'),
+    });
+
+    expect(planAt('13:52', {previousAlarms}).ringTimes).toEqual(['14:00']);
+  });
+
+  it('keeps a 14:00 snooze ringing when the ring of a 13:58 alarm is reported after it', () => {
+    const {alarms} = planAt('09:00', {alarmRules: createRules('headsUp', [10, 2])});
+    const alarmIds = alarms.map(({id}) => id);
+
+    const updatedAlarms = applyOutcomes(alarms, [
+      {type: 'alarmSnoozed', alarmIds: alarmIds.slice(0, 1), snoozedUntil: parseTime('14:00')},
+      {type: 'alarmRang', alarmIds},
+    ]);
+
+    expect(updatedAlarms).toMatchObject([{state: 'ringing'}, {state: 'stopped'}]);
   });
 
   it.each(snoozeCases)('permits $expectedMinutes minutes $name', testCase => {

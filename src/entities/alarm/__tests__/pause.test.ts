@@ -86,6 +86,12 @@ describe('a pause of one event', () => {
     expect(planAt('09:00', {events, pauses}).ringTimes).toEqual([]);
   });
 
+  it('skips the event after a sync changes its id', () => {
+    const pauses = [createEventPause(MONDAY_EVENT, parseTime('09:00'), 'UTC')];
+
+    expect(planAt('09:00', {events: [createMeeting({id: 'new'})], pauses}).ringTimes).toEqual([]);
+  });
+
   it('skips an event without duration', () => {
     const event = createMeeting({endAt: parseTime('14:00')});
     const pauses = [createEventPause(event, parseTime('09:00'), 'UTC')];

@@ -78,7 +78,7 @@ const scenarioArbitrary = fc
 
 type Scenario = typeof scenarioArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-/** Plans at every refresh and after every alarm.  */
+/** Plans at every refresh and after every alarm. */
 function simulatePhone({origin, input, refreshInstants, reactions}: Scenario) {
   const deliveries: (ScheduledAlarm & {isMissed: boolean})[] = [];
   let maxPendingCount = 0;

@@ -1,6 +1,5 @@
 import type {NativeEvent, NativeEventPayload} from '../../../shared/services';
-import {planAlarms, type PlanningInput} from './planAlarms';
-import {parseFireAt, type ScheduledAlarm} from './scheduledAlarm';
+import {getRingAt, type ScheduledAlarm} from './scheduledAlarm';
 
 /** What native code reports about the alarms of one group. */
 export type AlarmOutcome = Extract<NativeEventPayload, {type: `alarm${string}`}>;
@@ -30,19 +29,21 @@ function applyOutcome(alarm: ScheduledAlarm, outcome: AlarmOutcome): ScheduledAl
   }
 }
 
-/** True if a later audible alarm of the same event also rings, or is snoozed to the same instant. */
+/** True if an audible alarm of the same event began to ring later, or is snoozed to the same instant. */
 function isSuperseded(alarm: ScheduledAlarm, alarms: ScheduledAlarm[]): boolean {
   if (alarm.state !== 'ringing' && alarm.state !== 'snoozed') {
     return false;
   }
-  return alarms.some(
-    ({eventId, kind, state, fireAt, snoozedUntil}) =>
-      eventId === alarm.eventId &&
-      kind !== 'wrapUp' &&
-      state === alarm.state &&
-      fireAt > alarm.fireAt &&
-      (state === 'ringing' || snoozedUntil === alarm.snoozedUntil),
-  );
+  return alarms
+    .filter(
+      ({eventId, kind, state}) =>
+        eventId === alarm.eventId && kind !== 'wrapUp' && state === alarm.state,
+    )
+    .some(otherAlarm =>
+      getRingAt(otherAlarm) === getRingAt(alarm)
+        ? otherAlarm.fireAt > alarm.fireAt
+        : alarm.state === 'ringing' && getRingAt(otherAlarm) > getRingAt(alarm),
+    );
 }
 
 /** Applies `outcomes` in order. A stop is final, so applying them again changes nothing. */
@@ -62,23 +63,4 @@ export function applyOutcomes(
   return updatedAlarms.map(alarm =>
     isSuperseded(alarm, updatedAlarms) ? {...alarm, state: 'stopped'} : alarm,
   );
-}
-
-/**
- * Reconstructs the alarms that `outcomes` name and `previousAlarms` lacks, which happens after a
- * restart if a plan was set but not stored. The next plan would otherwise silence them.
- */
-export function recoverUnstoredAlarms(
-  input: PlanningInput,
-  outcomes: AlarmOutcome[],
-): ScheduledAlarm[] {
-  const unknownIds = new Set(outcomes.flatMap(({alarmIds}) => alarmIds));
-  input.previousAlarms.forEach(({id}) => unknownIds.delete(id));
-  return [...new Set([...unknownIds].map(parseFireAt))]
-    .filter(Number.isFinite)
-    .flatMap(fireAt =>
-      planAlarms({...input, now: fireAt - 1, previousAlarms: []}).filter(
-        alarm => alarm.fireAt === fireAt && unknownIds.has(alarm.id),
-      ),
-    );
 }

@@ -54,24 +54,24 @@ function createTimingLookup({now, timeZone, allDayTime}: Input) {
 }
 
 /** Chooses by id, so that the result does not depend on the order in which events are read. */
-function findRingingCopy(copies: CalendarEvent[]): CalendarEvent | undefined {
-  let ringingCopy: CalendarEvent | undefined;
+function findPrimaryCopy(copies: CalendarEvent[]): CalendarEvent | undefined {
+  let primaryCopy: CalendarEvent | undefined;
   for (const copy of copies) {
-    if (copy.status === 'confirmed' && (!ringingCopy || copy.id < ringingCopy.id)) {
-      ringingCopy = copy;
+    if (copy.status === 'confirmed' && (!primaryCopy || copy.id < primaryCopy.id)) {
+      primaryCopy = copy;
     }
   }
-  return ringingCopy;
+  return primaryCopy;
 }
 
 export function listOccurrences(input: Input): Occurrence[] {
   const getTimings = createTimingLookup(input);
   const occurrences: Occurrence[] = [];
   for (const copies of groupByKey(input.events, getDuplicateKey).values()) {
-    const ringingCopy = findRingingCopy(copies);
+    const primaryCopy = findPrimaryCopy(copies);
     for (const event of copies) {
       const reason = event.status === 'confirmed' ? 'duplicate' : event.status;
-      const exclusionReason = event === ringingCopy ? undefined : reason;
+      const exclusionReason = event === primaryCopy ? undefined : reason;
       for (const timing of getTimings(event)) {
         occurrences.push({event, timing, copies, exclusionReason});
       }

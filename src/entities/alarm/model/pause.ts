@@ -1,15 +1,17 @@
 import {millisecondsInHour} from 'date-fns/constants';
 import {toLocalDate} from '../../../shared/lib/timeZone';
 import type {CalendarEvent} from '../../../shared/services';
-import {getDay, getEventEndAt, getUpcomingEvents} from '../../calendar/@x/alarm';
+import {getDay, getDuplicateKey, getEventEndAt, getUpcomingEvents} from '../../calendar/@x/alarm';
 
 /** The latest instant that a `Date` can hold. */
-const END_OF_TIME = 8.64e15;
+const MAX_INSTANT = 8.64e15;
 
 /** `from` is inclusive and `until` is exclusive. */
 export type Pause = {
   scope: 'event' | 'all';
   eventId?: string;
+  /** Identifies the event after a sync has changed its id. */
+  duplicateKey?: string;
   /** Present if every occurrence of a recurring event is paused. */
   seriesId?: string;
   eventTitle?: string;
@@ -24,28 +26,38 @@ function containsInstant({from, until}: Pause, instant: number): boolean {
 }
 
 export function isPauseOfEvent(pause: Pause, event: CalendarEvent): boolean {
-  return (
-    pause.scope === 'event' &&
-    (pause.seriesId ? pause.seriesId === event.seriesId : pause.eventId === event.id)
-  );
+  if (pause.scope !== 'event') {
+    return false;
+  }
+  return pause.seriesId
+    ? pause.seriesId === event.seriesId
+    : pause.eventId === event.id || pause.duplicateKey === getDuplicateKey(event);
 }
 
 /** Returns whether `pause` skips an alarm of `event` that would ring at `ringAt`. */
 export function isSkippedByPause(pause: Pause, event: CalendarEvent, ringAt: number): boolean {
   return (
-    (pause.scope === 'all' || isPauseOfEvent(pause, event)) &&
-    (containsInstant(pause, ringAt) || (!event.isAllDay && containsInstant(pause, event.startAt)))
+    (containsInstant(pause, ringAt) ||
+      (!event.isAllDay && containsInstant(pause, event.startAt))) &&
+    (pause.scope === 'all' || isPauseOfEvent(pause, event))
   );
 }
 
 export function createEventPause(event: CalendarEvent, from: number, timeZone: string): Pause {
   // A timed event can have no duration, so its pause includes the end instant.
   const until = getEventEndAt(event, timeZone) + (event.isAllDay ? -1 : 1);
-  return {scope: 'event', eventId: event.id, eventTitle: event.title, from, until};
+  return {
+    scope: 'event',
+    eventId: event.id,
+    duplicateKey: getDuplicateKey(event),
+    eventTitle: event.title,
+    from,
+    until,
+  };
 }
 
 export function createSeriesPause({seriesId, title}: CalendarEvent, from: number): Pause {
-  return {scope: 'event', seriesId, eventTitle: title, from, until: END_OF_TIME};
+  return {scope: 'event', seriesId, eventTitle: title, from, until: MAX_INSTANT};
 }
 
 /** Returns undefined for `nextEvent` if no timed event starts after `from`. */

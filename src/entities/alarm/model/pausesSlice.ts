@@ -7,6 +7,7 @@ import {mergePause, type Pause} from './pause';
 const pauseSchema: z.ZodType<Pause> = z.object({
   scope: z.enum(['event', 'all']),
   eventId: z.string().optional(),
+  duplicateKey: z.string().optional(),
   seriesId: z.string().optional(),
   eventTitle: z.string().optional(),
   from: z.number(),

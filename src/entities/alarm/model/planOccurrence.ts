@@ -58,11 +58,13 @@ function updatePastAlarm(
   {now, pauses}: PlanningContext,
 ): ScheduledAlarm {
   const {event, timing} = occurrence;
+  const {snoozedUntil} = previousAlarm;
   const alarm = {
     ...previousAlarm,
     eventId: event.id,
     eventTitle: event.title,
     eventEndAt: timing.endAt,
+    snoozedUntil: snoozedUntil && Math.min(snoozedUntil, timing.startAt),
   };
   if (alarm.state === 'stopped') {
     return alarm;
@@ -76,7 +78,7 @@ function updatePastAlarm(
 }
 
 /** True if the last early alarm is pending or was delivered, or a snooze ends at the start. */
-function isStartAnnounced(alarms: ScheduledAlarm[], startAt: number, lastOffsetMs = 0): boolean {
+function hasFinalEarlyAlarm(alarms: ScheduledAlarm[], startAt: number, lastOffsetMs = 0): boolean {
   return alarms.some(
     ({kind, state, fireAt, snoozedUntil}) =>
       kind === 'headsUp' &&
@@ -118,7 +120,7 @@ export function planOccurrence(
     addAlarm('headsUp', startAt - offsetMs);
   }
   const isStartRedundant =
-    isStartAnnounced(alarms, startAt, headsUpOffsetsMs[0]) ||
+    hasFinalEarlyAlarm(alarms, startAt, headsUpOffsetsMs[0]) ||
     // A skipped start alarm would repeat what a skipped early alarm already shows.
     (alarms.some(alarm => alarm.state === 'skipped' && getRingAt(alarm) > now) &&
       getSkipReason(occurrence, startAt, pauses) !== undefined);
