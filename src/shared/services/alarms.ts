@@ -45,14 +45,19 @@ export type AlarmPlan = {
   version: 1;
   /**
    * Pending, ringing and snoozed groups. A group that is absent is cancelled and silenced. A native
-   * stop or snooze overrides the plan for as long as the group id remains in it, and a group whose
-   * time has passed is never started by setting a plan.
+   * stop or snooze overrides the plan for as long as the group id remains in it, and a new group
+   * that is more than a few seconds overdue is reported as missed.
    */
   groups: AlarmGroup[];
   /** Ordered by `endAt`. The first one that has begun and has not ended is shown. */
   countdowns: EventCountdown[];
   /** The second pane of the ringing screen lists the next rows whose `endAt` is in the future. */
   upcomingEvents: {title: string; dayLabel: string; timeLabel: string; endAt: number}[];
+  /**
+   * Events after this instant can lack an alarm. iOS guarantees no background run, so it notifies
+   * the user if no later plan is set by then. Absent if alarms are not in use.
+   */
+  completeUntil?: number;
   rampSeconds: number;
   appearance: Appearance;
 };

@@ -1,4 +1,4 @@
-import {createMeeting, parseTime} from '../../../../test/alarmFixtures';
+import {createHourlyMeetings, createMeeting, parseTime} from '../../../../test/alarmFixtures';
 import {startAlarmApp} from '../../../../test/startAlarmApp';
 import {setWrapUpOffset} from '../../../entities/alarm';
 import {updateSettings} from '../../../entities/settings';
@@ -78,4 +78,38 @@ it('sets a new plan without a wake-up when rampSeconds changes', async () => {
   await store.dispatch(updateSettings({rampSeconds: 5}));
 
   expect(await nextPlan).toMatchObject({rampSeconds: 5});
+});
+
+describe('completeUntil', () => {
+  it('is the end of the planning range when every event has its alarms', async () => {
+    const {services} = await startAlarmApp([createMeeting()]);
+
+    expect(services.alarmScheduler.plan.getValue()?.completeUntil).toBe(
+      Date.parse('2027-02-10T09:00Z'),
+    );
+  });
+
+  it('is the 64th alarm when the limit is reached', async () => {
+    const {services} = await startAlarmApp(createHourlyMeetings(70));
+
+    expect(services.alarmScheduler.plan.getValue()?.completeUntil).toBe(parseTime('04:50', 14));
+  });
+
+  it('is the last alarm when the calendar permission is revoked', async () => {
+    const {services, runTask} = await startAlarmApp([createMeeting()]);
+
+    services.permissions.setStatus('calendar', 'denied');
+    await runTask();
+
+    expect(services.alarmScheduler.plan.getValue()?.completeUntil).toBe(parseTime('13:50'));
+  });
+
+  it('is absent when the phone has no calendar', async () => {
+    const {services, runTask} = await startAlarmApp([]);
+
+    services.calendar.calendars.setValue([]);
+    await runTask();
+
+    expect(services.alarmScheduler.plan.getValue()?.completeUntil).toBeUndefined();
+  });
 });

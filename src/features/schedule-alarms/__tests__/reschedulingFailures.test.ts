@@ -24,6 +24,30 @@ it('keeps the alarms when the calendar permission is revoked', async () => {
   expect(services.alarmScheduler.getRingInstants()).toEqual([parseTime('13:50')]);
 });
 
+it('sets the alarm of an event added without the permission once it is granted again', async () => {
+  const app = await startAlarmApp([]);
+  app.services.permissions.setStatus('calendar', 'denied');
+  app.services.calendar.putEvents([createMeeting()]);
+  await app.runTask();
+  const {services, advanceClockTo, runTask} = await app.startProcess();
+  await advanceClockTo('13:55');
+
+  services.permissions.setStatus('calendar', 'granted');
+  await runTask();
+
+  expect(services.alarmScheduler.getRingInstants()).toEqual([parseTime('14:00')]);
+});
+
+it('sets the alarm of a new event when reading the native event queue fails', async () => {
+  const {services, store} = await startAlarmApp([]);
+  jest.spyOn(services.nativeEvents, 'getPendingEvents').mockRejectedValue(new Error('EIO'));
+
+  services.calendar.putEvents([createMeeting()]);
+  await store.dispatch(rescheduleAlarms());
+
+  expect(services.alarmScheduler.getRingInstants()).toEqual([parseTime('13:50')]);
+});
+
 it('applies a pause while reading the calendar fails', async () => {
   const {services, runTask} = await startAlarmApp([createMeeting()]);
   services.calendar.condition.setValue('failing');

@@ -1,10 +1,4 @@
-import {
-  getExpiresAt,
-  groupByKey,
-  isActive,
-  MIN_RING_DURATION_MS,
-  type ScheduledAlarm,
-} from '../../../entities/alarm';
+import {getExpiresAt, groupByKey, isActive, type ScheduledAlarm} from '../../../entities/alarm';
 import {findJoinUrl, formatEventDetail, formatEventTitle} from '../../../entities/calendar';
 import {t} from '../../../shared/i18n';
 import type {AlarmGroup, CalendarEvent, RegionalSettings} from '../../../shared/services';
@@ -60,20 +54,4 @@ export function buildAlarmGroups(
       };
     },
   );
-}
-
-export function buildTestGroup(fireAt: number): AlarmGroup {
-  const id = `test-${fireAt}`;
-  return {
-    id,
-    alarmIds: [id],
-    fireAt,
-    expiresAt: fireAt + MIN_RING_DURATION_MS,
-    isVibrateOnly: false,
-    kindLabel: t('alarms.test.kind'),
-    title: t('alarms.test.kind'),
-    events: [{title: t('alarms.test.title'), detail: t('alarms.test.detail')}],
-    isRunningLateOffered: false,
-    isPauseOffered: false,
-  };
 }

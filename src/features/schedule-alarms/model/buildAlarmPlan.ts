@@ -1,16 +1,39 @@
-import {MAX_PENDING_ALARM_COUNT, selectSchedule} from '../../../entities/alarm';
+import {millisecondsInDay} from 'date-fns/constants';
+import {
+  getRingAt,
+  isPending,
+  MAX_PENDING_ALARM_COUNT,
+  selectAlarms,
+  selectSchedule,
+} from '../../../entities/alarm';
 import {
   formatEventTitle,
   formatShortDate,
   getUpcomingEvents,
+  LOOKAHEAD_DAY_COUNT,
+  selectCalendarStatus,
   selectEvents,
+  selectHasEnabledCalendar,
 } from '../../../entities/calendar';
 import {selectSettings} from '../../../entities/settings';
 import {getAppearance} from '../../../shared/config';
 import {formatTime, toLocalDate} from '../../../shared/lib';
 import type {AlarmPlan, RegionalSettings} from '../../../shared/services';
-import {buildAlarmGroups, buildTestGroup} from '../lib/buildAlarmGroups';
+import {buildAlarmGroups} from '../lib/buildAlarmGroups';
 import {buildCountdowns} from '../lib/buildCountdowns';
+import {buildTestGroup} from '../lib/buildTestGroup';
+
+function selectCompleteUntil(state: RootState, now: number): number | undefined {
+  const ringInstants = selectAlarms(state)
+    .filter(alarm => isPending(alarm, now))
+    .map(getRingAt);
+  if (selectCalendarStatus(state) !== 'ready' || ringInstants.length === MAX_PENDING_ALARM_COUNT) {
+    return ringInstants.at(-1);
+  }
+  return selectHasEnabledCalendar(state)
+    ? now + LOOKAHEAD_DAY_COUNT * millisecondsInDay
+    : undefined;
+}
 
 export function buildAlarmPlan(
   state: RootState,
@@ -37,6 +60,7 @@ export function buildAlarmPlan(
       timeLabel: formatTime(startAt, regionalSettings),
       endAt,
     })),
+    completeUntil: selectCompleteUntil(state, now),
     rampSeconds,
     appearance: getAppearance(themeName),
   };

@@ -14,8 +14,8 @@ import {
 import {refreshCalendar, selectEvents} from '../../../entities/calendar';
 import {selectSettings} from '../../../entities/settings';
 import {logError, type AppThunk} from '../../../shared/lib';
-import type {AlarmPlan} from '../../../shared/services';
-import {buildTestGroup} from '../lib/buildAlarmGroups';
+import type {AlarmPlan, NativeEventQueue} from '../../../shared/services';
+import {buildTestGroup} from '../lib/buildTestGroup';
 import {buildAlarmPlan} from './buildAlarmPlan';
 import {refreshRingingGroups} from './ringingGroups';
 import {storeSchedule} from './scheduleStorage';
@@ -27,6 +27,16 @@ const waitingRuns = new WeakMap<() => RootState, Promise<void>>();
 function hasTestAlarmEnded(testAlarmAt: number, outcomes: AlarmOutcome[]): boolean {
   const {id} = buildTestGroup(testAlarmAt);
   return outcomes.some(({type, alarmIds}) => type !== 'alarmRang' && alarmIds.includes(id));
+}
+
+/** Planning without outcomes is safe, because a native stop or snooze overrides the plan. */
+async function readOutcomes(nativeEvents: NativeEventQueue) {
+  try {
+    return (await nativeEvents.getPendingEvents()).filter(isAlarmOutcome);
+  } catch (error) {
+    logError(error);
+    return [];
+  }
 }
 
 const updatePlan =
@@ -57,10 +67,11 @@ const updatePlan =
   };
 
 const runRescheduling =
-  (): AppThunk =>
+  (isRepeat = false): AppThunk =>
   async (dispatch, _getState, {alarmScheduler, nativeEvents}) => {
     await dispatch(refreshCalendar());
-    const outcomes = (await nativeEvents.getPendingEvents()).filter(isAlarmOutcome);
+    const outcomes = await readOutcomes(nativeEvents);
+    const outcomeIds = outcomes.map(({id}) => id);
     const plan = dispatch(updatePlan(outcomes));
 
     const [planResult, writeResult] = await Promise.allSettled([
@@ -78,9 +89,16 @@ const runRescheduling =
     if (writeResult.status === 'rejected') {
       logError(writeResult.reason);
     } else if (outcomes.length > 0) {
-      await nativeEvents.acknowledgeEvents(outcomes.map(({id}) => id));
+      await nativeEvents.acknowledgeEvents(outcomeIds);
     }
-    if (planResult.status === 'rejected') {
+
+    // Setting a plan can reveal a missed alarm, whose start alarm must be set before a suspension.
+    const hasNewMissedAlarm = (await readOutcomes(nativeEvents)).some(
+      ({type, id}) => type === 'alarmMissed' && !outcomeIds.includes(id),
+    );
+    if (hasNewMissedAlarm && !isRepeat) {
+      await dispatch(runRescheduling(true));
+    } else if (planResult.status === 'rejected') {
       throw planResult.reason;
     }
   };
