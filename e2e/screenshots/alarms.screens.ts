@@ -1,4 +1,11 @@
-import {getTimeRange, openAlarms, putEvents, toIsoInstant} from '../support/calendarControls';
+import {createCalendar} from '../../dev/fakes/alarms/calendarFactories';
+import {
+  addCalendar,
+  getTimeRange,
+  openAlarms,
+  putEvents,
+  toIsoInstant,
+} from '../support/calendarControls';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 import type {PhoneApp} from '../support/PhoneApp';
@@ -15,7 +22,13 @@ async function captureWithText(app: PhoneApp, text: string | RegExp, name: strin
   await captureScreen(app, name);
 }
 
-async function ringAt(app: PhoneApp, time: string) {
+async function captureCalendarPicker(app: PhoneApp, text: string, stateName: string) {
+  await expect(app.getText(text).first()).toBeVisible();
+  await app.getButton(/^Check this phone/).scrollIntoViewIfNeeded();
+  await captureScreen(app, `alarm-settings-calendars-${stateName}`);
+}
+
+async function ringAlarmAt(app: PhoneApp, time: string) {
   await expect(app.getText('Next alarm')).toBeVisible();
   await app.setClock(toIsoInstant(time));
   await expect(app.getButton('Stop')).toBeVisible();
@@ -77,18 +90,38 @@ test('empty states', async ({app, page}) => {
   await captureWithText(app, 'No calendars on this phone', 'alarms-no-calendars');
 });
 
+test('the calendar picker and a revoked permission', async ({app, page}) => {
+  await openSampleAlarms(app);
+  await app.setPermission('calendar', 'denied');
+  await captureWithText(app, 'Calendar access is off', 'alarms-permission-revoked');
+  await app.setPermission('calendar', 'granted');
+  await app.pressButton('Alarm setup');
+  await addCalendar(app, {...createCalendar('long', LONG_TITLE), isSynced: false});
+  await captureCalendarPicker(app, 'Not synced', 'list');
+  await page.evaluate(() => window.preview.services.calendar.calendars.setValue([]));
+  await captureCalendarPicker(app, 'No calendars on this phone', 'empty');
+});
+
 test.describe('failures', () => {
   test.use({expectedConsoleError: /The fake (calendar|system|storage)/});
 
+  test('a calendar read that blocks and then fails', async ({app, page}) => {
+    await openSampleAlarms(app);
+    await page.evaluate(() => window.preview.services.calendar.condition.setValue('blocked'));
+    await app.pressButton('Agenda');
+    await captureWithText(app, 'Reading your calendars', 'agenda-loading');
+    await page.reload();
+    await app.openTab('Alarms');
+    await captureWithText(app, 'Reading your calendars', 'alarms-loading');
+    await app.pressButton('Alarm setup');
+    await captureCalendarPicker(app, 'Reading your calendars', 'loading');
+    await page.evaluate(() => window.preview.services.calendar.condition.setValue('failing'));
+    await captureCalendarPicker(app, 'Could not read your calendars', 'error');
+  });
+
   test('warnings', async ({app, page}) => {
     await openSampleAlarms(app);
-    await page.evaluate(() => {
-      const {calendars} = window.preview.services.calendar;
-      calendars.setValue([
-        ...calendars.getValue(),
-        {id: 'choir', title: 'Choir', accountName: '', kind: 'standard', isSynced: true},
-      ]);
-    });
+    await addCalendar(app, createCalendar('choir', 'Choir'));
     await captureWithText(app, 'New calendar', 'alarms-new-calendar');
     await app.pressButton('Ignore');
     await app.setPermission('alarms', 'denied');
@@ -121,7 +154,7 @@ test('the limit of 64 alarms', async ({app}) => {
 
 test('an early alarm, Running late and diagnostics', async ({app}) => {
   await openSampleAlarms(app);
-  await ringAt(app, '13:50:18');
+  await ringAlarmAt(app, '13:50:18');
   await captureMainScreen(app, 'alarm-ringing-early');
   await app.pressButton('Running late');
   await captureWithText(app, 'Choose a message', 'running-late-templates');
@@ -148,7 +181,7 @@ test('several events on a 12-hour clock', async ({app, page}) => {
     {title: 'Vendor demo', status: 'declined', ...getTimeRange('22:00', '22:30')},
   ]);
   await captureWithText(app, 'Skipped · declined', 'alarms-12-hour');
-  await ringAt(app, '14:00');
+  await ringAlarmAt(app, '14:00');
   await captureScreen(app, 'alarm-ringing-several');
   await app.pressButton('Running late');
   await captureWithText(app, 'No message to send yet', 'running-late-empty');

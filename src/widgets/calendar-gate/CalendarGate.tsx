@@ -1,16 +1,17 @@
 import type {ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {
+  CalendarLoading,
   selectCalendars,
   selectCalendarStatus,
   selectHasEnabledCalendar,
 } from '../../entities/calendar';
+import {useRescheduling} from '../../features/schedule-alarms';
+import {spacing} from '../../shared/config';
 import {t} from '../../shared/i18n';
 import {useAppSelector} from '../../shared/lib';
-import {spacing} from '../../shared/config';
 import {useAppNavigation} from '../../shared/navigation';
-import {Button, EmptyState, Spinner} from '../../shared/ui';
-import {useRescheduling} from '../../features/schedule-alarms';
+import {Button, EmptyState} from '../../shared/ui';
 import {CalendarAccessPrompt} from './CalendarAccessPrompt';
 
 function NoCalendarPrompt() {
@@ -46,7 +47,7 @@ export function CalendarGate({children}: {children: ReactNode}) {
   }
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {status === 'loading' && <Spinner />}
+      {status === 'loading' && <CalendarLoading />}
       {status === 'notPermitted' && <CalendarAccessPrompt />}
       {status === 'ready' && <NoCalendarPrompt />}
     </ScrollView>

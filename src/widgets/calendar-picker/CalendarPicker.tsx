@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {View} from 'react-native';
 import {
+  CalendarLoading,
   selectCalendars,
   selectCalendarStatus,
   selectEnabledCalendars,
@@ -9,7 +10,7 @@ import {
 import {useRescheduling} from '../../features/schedule-alarms';
 import {t} from '../../shared/i18n';
 import {useAppDispatch, useAppSelector} from '../../shared/lib';
-import {Banner, Chip, Spinner, SwitchRow, useErrorReporting} from '../../shared/ui';
+import {Banner, Chip, SwitchRow, useErrorReporting} from '../../shared/ui';
 
 /** A switch for each calendar. Requires the calendar permission. */
 export function CalendarPicker() {
@@ -54,5 +55,5 @@ export function CalendarPicker() {
       </Banner>
     );
   }
-  return <Spinner />;
+  return <CalendarLoading />;
 }

@@ -1,13 +1,14 @@
 import {millisecondsInMinute} from 'date-fns/constants';
 import {useState} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
+import {CalendarLoading} from '../../../entities/calendar';
 import {useRescheduling} from '../../../features/schedule-alarms';
 import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
 import {toLocalDate, useNow, useRegionalSettings} from '../../../shared/lib';
 import type {ScreenProps} from '../../../shared/navigation';
 import {useServices} from '../../../shared/services';
-import {Button, EmptyState, IconButton, Screen, Spinner} from '../../../shared/ui';
+import {Button, EmptyState, IconButton, Screen} from '../../../shared/ui';
 import {CalendarGate} from '../../../widgets/calendar-gate';
 import {buildPrintDocument, formatLongDate} from '../model/buildAgenda';
 import {useAgendaRows} from '../model/useAgendaRows';
@@ -38,7 +39,7 @@ export function AgendaScreen({navigation}: ScreenProps<'Agenda'>) {
       <CalendarGate>
         <ScrollView contentContainerStyle={styles.content}>
           <WeekStrip selectedDate={date} today={today} onSelect={setDate} />
-          {status === 'loading' && <Spinner />}
+          {status === 'loading' && <CalendarLoading />}
           {status === 'failed' && (
             <EmptyState
               illustration="interface-essential-file-error"

@@ -6,7 +6,7 @@ import {addDaysToDate, formatDate, useRegionalSettings} from '../../../shared/li
 import {createThemedStyles, SpringPressable, Text} from '../../../shared/ui';
 import {formatLongDate} from '../model/buildAgenda';
 
-/** Seven columns leave no room for larger text. */
+/** A larger day number overflows one seventh of the screen width. */
 const MAX_FONT_SCALE = 1.3;
 
 type Props = {selectedDate: string; today: string; onSelect(date: string): void};

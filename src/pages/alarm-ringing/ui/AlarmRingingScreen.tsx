@@ -14,8 +14,8 @@ const MIN_TWO_PANE_WIDTH = 600;
 export function AlarmRingingScreen({navigation}: ScreenProps<'AlarmRinging'>) {
   const styles = useStyles();
   const group = useAppSelector(selectRingingGroup);
-  const {fontScale} = useWindowDimensions();
-  const [{width, height}, setSize] = useState({width: 0, height: 0});
+  const {fontScale, ...windowSize} = useWindowDimensions();
+  const [{width, height}, setSize] = useState<{width: number; height: number}>(windowSize);
 
   useEffect(
     () =>

@@ -1,6 +1,6 @@
 import {millisecondsInHour, millisecondsInMinute, millisecondsInSecond} from 'date-fns/constants';
 import {StyleSheet, View} from 'react-native';
-import {formatCountdown} from '../../../entities/alarm';
+import {formatCountdown, formatDuration} from '../../../entities/alarm';
 import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
 import {formatTime, useNow, useRegionalSettings} from '../../../shared/lib';
@@ -25,8 +25,10 @@ export function Countdown({label, targetAt}: NonNullable<AlarmGroup['countdown']
   if (remainingMs <= 0) {
     return <Text variant="clockLarge">{t('alarms.ringing.now')}</Text>;
   }
+  // A screen reader would speak `mm:ss` as a time of day, and TalkBack would repeat it every second.
+  const spokenText = `${label} ${formatDuration(remainingMs)}`;
   return (
-    <View accessible role="timer" style={styles.countdown}>
+    <View accessible role="timer" aria-label={spokenText} style={styles.countdown}>
       <Text variant="metadata" color="textSecondary">
         {label}
       </Text>

@@ -1,4 +1,4 @@
-import {selectCalendarStatus} from '../../../entities/calendar';
+import {selectCalendarStatus, selectHasEnabledCalendar} from '../../../entities/calendar';
 import {TestAlarmButton, useAlarmChecks} from '../../../features/schedule-alarms';
 import {t} from '../../../shared/i18n';
 import {useAppSelector} from '../../../shared/lib';
@@ -11,7 +11,10 @@ import {TimingRows} from './TimingRows';
 
 export function AlarmSettingsScreen({navigation}: ScreenProps<'AlarmSettings'>) {
   const calendarStatus = useAppSelector(selectCalendarStatus);
-  const problemCount = useAlarmChecks().failedChecks.length;
+  const {checks, failedChecks} = useAlarmChecks();
+  const problemCount = failedChecks.length;
+  const hasEnabledCalendar = useAppSelector(selectHasEnabledCalendar);
+  const isReady = checks.length > 0 && calendarStatus === 'ready' && hasEnabledCalendar;
 
   return (
     <Screen
@@ -31,7 +34,11 @@ export function AlarmSettingsScreen({navigation}: ScreenProps<'AlarmSettings'>) 
       <ListRow
         icon={problemCount > 0 ? 'warning-box' : 'check'}
         title={t('alarms.settings.check')}
-        value={t('alarms.settings.problemCount', {count: problemCount})}
+        value={
+          isReady || problemCount > 0
+            ? t('alarms.settings.problemCount', {count: problemCount})
+            : undefined
+        }
         onPress={() => navigation.navigate('AlarmDiagnostics')}
       />
     </Screen>

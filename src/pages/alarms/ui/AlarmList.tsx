@@ -14,8 +14,8 @@ import {EventRow} from './EventRow';
 
 function EmptyWeek() {
   const navigation = useAppNavigation();
-  // After a failed read, it is unknown whether the week is empty.
-  if (useAppSelector(selectCalendarStatus) === 'failed') {
+  // Without a successful read, it is unknown whether the week is empty.
+  if (useAppSelector(selectCalendarStatus) !== 'ready') {
     return null;
   }
   return (

@@ -5,9 +5,10 @@ import {useAlarmChecks} from '../../../features/schedule-alarms';
 import {t} from '../../../shared/i18n';
 import {useRegionalSettings} from '../../../shared/lib';
 import {Banner, Card, Chip, Notice, Stack, Text} from '../../../shared/ui';
+import {FailureBanners} from './FailureBanners';
+import {NewCalendarBanner} from './NewCalendarBanner';
 import {NextAlarmCard} from './NextAlarmCard';
 import {PauseAllChips, PauseRow} from './PauseControls';
-import {FailureBanners, NewCalendarBanner} from './ScheduleBanners';
 
 type Props = {
   nextAlarm: ScheduledAlarm | undefined;

@@ -1,24 +1,22 @@
 import {selectSchedule} from '../../../entities/alarm';
-import {
-  selectCalendarStatus,
-  selectNewCalendars,
-  setCalendarEnabled,
-} from '../../../entities/calendar';
+import {selectCalendarStatus} from '../../../entities/calendar';
 import {useRescheduling} from '../../../features/schedule-alarms';
 import {t} from '../../../shared/i18n';
-import {useAppDispatch, useAppSelector} from '../../../shared/lib';
+import {useAppSelector} from '../../../shared/lib';
 import {useAppNavigation} from '../../../shared/navigation';
-import {Banner, Chip, useErrorReporting} from '../../../shared/ui';
+import {Banner, Chip} from '../../../shared/ui';
+import {CalendarAccessPrompt} from '../../../widgets/calendar-gate';
 
 export function FailureBanners() {
   const navigation = useAppNavigation();
   const startRescheduling = useRescheduling();
-  const hasReadFailed = useAppSelector(selectCalendarStatus) === 'failed';
+  const calendarStatus = useAppSelector(selectCalendarStatus);
   const {isPlanRefused, hasWriteFailed} = useAppSelector(selectSchedule);
   const retryChip = <Chip label={t('common.retry')} onPress={startRescheduling} />;
 
   return (
     <>
+      {calendarStatus === 'notPermitted' && <CalendarAccessPrompt isCompact />}
       {isPlanRefused && (
         <Banner
           isError
@@ -32,7 +30,7 @@ export function FailureBanners() {
           {retryChip}
         </Banner>
       )}
-      {hasReadFailed && (
+      {calendarStatus === 'failed' && (
         <Banner
           isError
           title={t('alarms.calendars.readFailed')}
@@ -49,27 +47,5 @@ export function FailureBanners() {
         </Banner>
       )}
     </>
-  );
-}
-
-/** Offers the calendars that appeared after the first selection, one at a time. */
-export function NewCalendarBanner() {
-  const dispatch = useAppDispatch();
-  const reportErrors = useErrorReporting();
-  const [calendar] = useAppSelector(selectNewCalendars);
-  if (!calendar) {
-    return null;
-  }
-  const storeChoice = (isEnabled: boolean) =>
-    reportErrors(() => dispatch(setCalendarEnabled(calendar, isEnabled)));
-
-  return (
-    <Banner
-      icon="calendar"
-      title={t('alarms.calendars.offer', {title: calendar.title})}
-      message={t('alarms.calendars.offerMessage')}>
-      <Chip isPrimary label={t('alarms.calendars.accept')} onPress={() => storeChoice(true)} />
-      <Chip label={t('alarms.calendars.decline')} onPress={() => storeChoice(false)} />
-    </Banner>
   );
 }
