@@ -1,4 +1,3 @@
-import path from 'node:path';
 import {createPassFile, SAMPLE_PASSES} from '../../../../dev/desktop/sample-data/createPassFile';
 import {createTestDirectory, trackResource} from '../../__tests__/support/testResources';
 import {detectPasses, openPassStore} from '..';
