@@ -34,9 +34,10 @@ type SearchServiceOptions = {
 export class SearchService {
   private readonly database: Database;
   private readonly reader: IndexReader;
-  private readonly indexer: IndexerProcess;
+  /** Absent when there is no source. */
+  private readonly indexer?: IndexerProcess;
   private readonly idleWaiters: {resolve(): void; reject(error: Error): void}[] = [];
-  private progress: IndexProgress = {isIndexing: true, processedFileCount: 0, totalFileCount: 0};
+  private progress: IndexProgress;
 
   constructor(private readonly options: SearchServiceOptions) {
     const {dataDirectory} = options;
@@ -46,10 +47,13 @@ export class SearchService {
     new IndexWriter(this.database).replaceSources(sources);
     deleteExportedMessages(dataDirectory);
     this.reader = new IndexReader(this.database);
-    this.indexer = new IndexerProcess(
-      {dataDirectory, sources},
-      {onEvent: event => this.handleEvent(event), onError: error => this.handleError(error)},
-    );
+    this.progress = {isIndexing: sources.length > 0, processedFileCount: 0, totalFileCount: 0};
+    if (sources.length > 0) {
+      this.indexer = new IndexerProcess(
+        {dataDirectory, sources},
+        {onEvent: event => this.handleEvent(event), onError: error => this.handleError(error)},
+      );
+    }
   }
 
   search(query: SearchQuery): SearchPage {
@@ -104,7 +108,7 @@ export class SearchService {
   }
 
   async close(): Promise<void> {
-    await this.indexer.stop();
+    await this.indexer?.stop();
     this.database.close();
   }
 

@@ -214,6 +214,16 @@ it('serves nothing from a source that was removed from the configuration', async
   expect(service.getSourceKinds()).toEqual([]);
 });
 
+it('is idle from the start when there is no source', () => {
+  const {dataDirectory} = createSource('notes');
+
+  const service = trackResource(
+    openSearchService({dataDirectory, sources: sourcesSchema.parse({})}),
+  );
+
+  expect(service.getStatus().isIndexing).toBe(false);
+});
+
 it('rejects a relative source directory', () => {
   expect(() => sourcesSchema.parse({notes: ['Notes']})).toThrow('absolute path');
 });

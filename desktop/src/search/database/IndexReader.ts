@@ -23,7 +23,8 @@ const MAX_SNIPPET_SOURCE_LENGTH = 64_000;
 
 // Copies of an item, such as one message in two mailboxes, share a result_id and are listed once.
 const SEARCH_SQL = `
-  SELECT items.id, result_id AS resultId, properties, metadata,
+  SELECT items.id, result_id AS resultId, properties,
+    substr(metadata, 1, ${MAX_SNIPPET_SOURCE_LENGTH}) AS metadata,
     substr(items.text, 1, ${MAX_SNIPPET_SOURCE_LENGTH}) AS text
   FROM item_terms CROSS JOIN items ON items.id = item_terms.rowid
   WHERE item_terms MATCH ? AND item_terms.rowid < CAST(? AS INTEGER) AND NOT EXISTS

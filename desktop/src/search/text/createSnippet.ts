@@ -26,6 +26,10 @@ function findFirstMatchOffset(text: string, pattern: RegExp): number | undefined
   return undefined;
 }
 
+function hasMatch(text: string, pattern: RegExp): boolean {
+  return findFirstMatchOffset(text, pattern) !== undefined;
+}
+
 /** Joins the lines of `text` and truncates it at a word boundary. */
 function formatLine(text: string): string {
   const line = sliceText(text, 0, BLOCK_LENGTH)
@@ -70,8 +74,10 @@ export function createSnippet({title, text, metadata}: SnippetSource, pattern: R
   if (textContext !== undefined) {
     return formatLine(textContext);
   }
-  if (findFirstMatchOffset(title, pattern) !== undefined) {
+  if (hasMatch(title, pattern)) {
     return formatLine(text || metadata);
   }
-  return formatLine([extractMatchContext(metadata, pattern), text].filter(Boolean).join(' ·\n'));
+  const metadataValue = metadata.split('\n\n').find(value => hasMatch(value, pattern)) ?? '';
+  const metadataContext = extractMatchContext(metadataValue, pattern);
+  return formatLine([metadataContext, text].filter(Boolean).join(' ·\n'));
 }
