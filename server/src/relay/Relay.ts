@@ -87,8 +87,7 @@ export class Relay {
     this.exchanges.set(replyId, exchange);
     this.bufferedBytes += envelope.length;
     connection.exchangeCount++;
-    // Sending after the current I/O phase lets the 202 leave first and groups the socket writes
-    // of concurrent requests, which lowers both the latency and the CPU time of a round trip.
+    // Joins the batch of socket writes that `deferResponse` makes of the HTTP responses.
     setImmediate(sendRequest, exchange, Buffer.concat([Buffer.from(replyId, 'latin1'), envelope]));
   }
 

@@ -7,7 +7,7 @@ import {
   RELAY_CONTENT_TYPE,
   RELAY_HEADERS,
 } from '@keychime/protocol';
-import type {FastifyInstance, FastifyRequest} from 'fastify';
+import type {FastifyInstance, FastifyRequest, onSendHookHandler} from 'fastify';
 import type {RelayTokens} from '../entitlements/createRelayTokens';
 import {limitReceivedBytes} from '../http/limitReceivedBytes';
 import type {SocketPool} from '../http/SocketPool';
@@ -37,6 +37,11 @@ function getSecretHeader(request: FastifyRequest, name: string): string {
   return result.data;
 }
 
+/** Batches the socket writes of concurrent requests after their reads, which saves CPU time. */
+const deferResponse: onSendHookHandler = (_request, _reply, _payload, done) => {
+  setImmediate(done);
+};
+
 export function registerRelayRoutes(app: FastifyInstance, options: RelayRouteOptions): void {
   const {relay, tokens, socketPool, requestsPerMinute} = options;
 
@@ -52,6 +57,7 @@ export function registerRelayRoutes(app: FastifyInstance, options: RelayRouteOpt
       config: {rateLimit: {max: requestsPerMinute * RELAY_RATE_FACTOR}},
       // Before the body is read, so that an anonymous client cannot make the server buffer one.
       preParsing: request => tokens.assertPhonePaid(getBearerToken(request)),
+      onSend: deferResponse,
     },
     (request, reply) => {
       if (!Buffer.isBuffer(request.body)) {
@@ -66,7 +72,7 @@ export function registerRelayRoutes(app: FastifyInstance, options: RelayRouteOpt
   // Only a request that the route above has counted can wait here, so this needs no rate limit.
   app.get<RelayRoute>(
     '/relay/:desktopId/inbox',
-    {config: {rateLimit: false}},
+    {config: {rateLimit: false}, onSend: deferResponse},
     async (request, reply) => {
       const replySecret = getSecretHeader(request, RELAY_HEADERS.replySecret);
       // Equals deriveReplyId(replySecret), with the faster native hash.
