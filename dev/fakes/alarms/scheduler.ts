@@ -23,7 +23,6 @@ export function createFakeAlarmScheduler({
   const isRefusing = createFakeState(stateStorage, 'isRefusingAlarms', false);
 
   const getGroups = () => plan.getValue()?.groups ?? [];
-  const findGroup = (groupId: string) => getGroups().find(({id}) => id === groupId);
   const getStatus = ({id, snoozedUntil, fireAt}: AlarmGroup): GroupStatus =>
     statuses.getValue()[id] ?? {phase: 'pending', dueAt: snoozedUntil ?? fireAt};
   const setStatus = ({id}: AlarmGroup, status: GroupStatus) =>
@@ -34,6 +33,14 @@ export function createFakeAlarmScheduler({
       const {phase, dueAt} = getStatus(group);
       return phase === 'pending' && dueAt <= instant;
     });
+
+  /** Returns the group with `groupId` and, if it rings, the groups that ring with it. */
+  function findAffectedGroups(groupId: string) {
+    const status = statuses.getValue()[groupId];
+    return status?.phase === 'ringing'
+      ? getRingingGroups().filter(group => getStatus(group).dueAt === status.dueAt)
+      : getGroups().filter(({id}) => id === groupId);
+  }
 
   function reportEvent(group: AlarmGroup, type: keyof typeof PHASES_BY_EVENT) {
     setStatus(group, {...getStatus(group), phase: PHASES_BY_EVENT[type]});
@@ -87,17 +94,17 @@ export function createFakeAlarmScheduler({
     },
     getRingingGroupIds: async () => getRingingGroups().map(({id}) => id),
     async stopGroup(groupId: string) {
-      const group = findGroup(groupId);
-      if (group) {
-        reportEvent(group, 'alarmStopped');
-      }
+      findAffectedGroups(groupId).forEach(group => reportEvent(group, 'alarmStopped'));
     },
     async snoozeGroup(groupId: string, requestedUntil: number) {
-      const group = findGroup(groupId);
-      const snoozedUntil = Math.min(requestedUntil, group?.latestSnoozeAt ?? -Infinity);
-      if (group && snoozedUntil > clock.getNow()) {
-        setStatus(group, {phase: 'pending', dueAt: snoozedUntil});
-        nativeEvents.queueEvent({type: 'alarmSnoozed', alarmIds: group.alarmIds, snoozedUntil});
+      for (const group of findAffectedGroups(groupId)) {
+        const snoozedUntil = Math.min(requestedUntil, group.latestSnoozeAt ?? -Infinity);
+        if (snoozedUntil > clock.getNow()) {
+          setStatus(group, {phase: 'pending', dueAt: snoozedUntil});
+          nativeEvents.queueEvent({type: 'alarmSnoozed', alarmIds: group.alarmIds, snoozedUntil});
+        } else {
+          reportEvent(group, 'alarmStopped');
+        }
       }
     },
   };

@@ -3,7 +3,10 @@ import type {Appearance} from './appearance';
 /** iOS has one sound file for each preset. */
 export const RAMP_SECONDS_PRESETS = [5, 10, 20, 30] as const;
 
-/** The alarms that ring at one instant. Instants are epoch milliseconds. */
+/**
+ * The alarms with one `fireAt`. Instants are epoch milliseconds. A snooze can make several groups
+ * ring at one instant; from then on, a stop or snooze of one applies to all of them.
+ */
 export type AlarmGroup = {
   /** Stable across plans and snoozes. */
   id: string;

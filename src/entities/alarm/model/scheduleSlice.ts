@@ -1,5 +1,7 @@
 import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {AlarmGroup} from '../../../shared/services';
+import {groupByKey} from '../lib/groupByKey';
+import {combineGroups} from './combineGroups';
 import {getRingAt, type ScheduledAlarm} from './scheduledAlarm';
 
 type ScheduleState = {
@@ -39,10 +41,11 @@ export const {scheduleUpdated} = slice.actions;
 export const selectSchedule = (state: RootState) => state.alarmSchedule;
 export const selectAlarms = (state: RootState) => state.alarmSchedule.alarms;
 
-/** Returns the group that started ringing most recently. */
+/** Returns the groups that started ringing most recently, combined into one. */
 export const selectRingingGroup = createSelector(selectSchedule, ({groups, ringingGroupIds}) =>
-  groups
-    .filter(({id}) => ringingGroupIds.includes(id))
+  [...groupByKey(groups, getRingAt).values()]
+    .filter(simultaneousGroups => simultaneousGroups.some(({id}) => ringingGroupIds.includes(id)))
+    .map(combineGroups)
     .sort((left, right) => getRingAt(left) - getRingAt(right))
     .pop(),
 );
