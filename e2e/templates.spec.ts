@@ -1,6 +1,9 @@
 import {expect, test} from './support/fixtures';
 import type {PhoneApp} from './support/PhoneApp';
 
+// The web build of @gorhom/bottom-sheet logs this for the Fill Sheet; a phone does not.
+test.use({expectedConsoleError: /^could not find scrollable ref!$/});
+
 async function dragHandle(app: PhoneApp, sourceTitle: string, targetRowName: RegExp) {
   const source = (await app.getButton(`Reorder ${sourceTitle}`).boundingBox())!;
   const target = (await app.getButton(targetRowName).boundingBox())!;
@@ -135,4 +138,34 @@ test('the close button dismisses an untouched Fill Sheet', async ({app}) => {
   await app.pressButton('Close');
 
   await expect(app.getButton('Paste-ready')).toHaveCount(0);
+});
+
+test('a double tap on a template leaves its Fill Sheet open', async ({app}) => {
+  await app.launchWithSampleData();
+
+  await app.getButton(/^Signature/).dblclick({delay: 40});
+
+  await expect(app.getButton('Copy')).toBeInViewport({ratio: 1});
+});
+
+test('a tap on the scrim dismisses an open Fill Sheet', async ({app}) => {
+  await app.launchWithSampleData();
+  await app.pressButton(/^Signature/);
+  await app.pressButton('Copy');
+
+  await app.page.mouse.click(20, 20);
+
+  await expect(app.getButton('Copy')).toHaveCount(0);
+});
+
+test('the next tap dismisses a confirmation message', async ({app}) => {
+  await app.launchWithSampleData();
+  await app.longPressButton(/^Signature/);
+  await app.pressButton('Duplicate');
+  await expect(app.getText('Duplicated')).toBeVisible();
+
+  await app.getField('Search templates').click();
+
+  // A retrying assertion would also pass once the message times out.
+  expect(await app.getText('Duplicated').count()).toBe(0);
 });

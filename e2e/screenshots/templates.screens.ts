@@ -1,6 +1,9 @@
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 
+// The web build of @gorhom/bottom-sheet logs this for the Fill Sheet; a phone does not.
+test.use({expectedConsoleError: /^could not find scrollable ref!$/});
+
 test('template list', async ({app}) => {
   await app.launchWithSampleData();
   await captureMainScreen(app, 'templates-list');
@@ -89,6 +92,8 @@ test('Fill Sheet look-ups', async ({app}) => {
   await app.launchWithSampleData();
   await app.setNetwork('offline');
   await app.pressButton(/^Weekend plan/);
+  // Focusing a field of the moving sheet would scroll its clipped container.
+  await expect(app.getButton('Copy')).toBeInViewport({ratio: 1});
   await app.getField('Place').fill('Berlin');
   await expect(app.getText('You are offline')).toBeVisible();
   await captureScreen(app, 'fill-sheet-offline');
