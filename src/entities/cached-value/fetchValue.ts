@@ -14,7 +14,7 @@ import {getValueQuery, type ValueQuery} from './valueQuery';
 const FRESH_CACHE_AGE_MS = minutesToMilliseconds(30);
 const MAX_REFRESH_QUERY_COUNT = 20;
 
-export type ValueFailure = BackendErrorCode | 'offline';
+type ValueFailure = BackendErrorCode | 'offline';
 
 /** Has both properties if the request failed and a stale entry is still usable. */
 export type ValueResult = {entry?: CacheValue; failure?: ValueFailure};

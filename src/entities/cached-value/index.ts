@@ -5,6 +5,6 @@ export {
   selectCachedValues,
   type CacheValue,
 } from './cachedValueSlice';
-export {fetchValue, refreshCachedValues, type ValueFailure, type ValueResult} from './fetchValue';
+export {fetchValue, refreshCachedValues, type ValueResult} from './fetchValue';
 export {formatCachedValue} from './formatCachedValue';
 export {getValueQuery} from './valueQuery';

@@ -2,7 +2,7 @@ import {millisecondsInDay, millisecondsInSecond} from 'date-fns/constants';
 import {getDateTimeFormat} from './dateTimeFormatCache';
 
 /** Returns the offset of `timeZone` from UTC at `instant`. */
-export function getUtcOffsetMs(instant: number, timeZone: string): number {
+function getUtcOffsetMs(instant: number, timeZone: string): number {
   // Numeric en-US output has the same field order on every engine, Hermes included.
   const text = getDateTimeFormat('en-US', {
     timeZone,
