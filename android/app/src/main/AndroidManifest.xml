@@ -105,6 +105,12 @@
             android:theme="@android:style/Theme.Translucent.NoTitleBar" />
 
         <activity
+            android:name=".entry.RestartActivity"
+            android:exported="false"
+            android:process=":restart"
+            android:theme="@style/LaunchTheme" />
+
+        <activity
             android:name=".ringing.RingingActivity"
             android:directBootAware="true"
             android:excludeFromRecents="true"
