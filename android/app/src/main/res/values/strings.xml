@@ -4,6 +4,7 @@
 
     <string name="channel_ringing">Ringing alarms</string>
     <string name="channel_ringing_fallback">Backup alarm sound</string>
+    <string name="channel_vibration">Backup alarm vibration</string>
     <string name="channel_snooze">Snoozed alarms</string>
     <string name="channel_countdown">Event countdown</string>
     <string name="channel_missed_alarm">Missed alarms</string>
