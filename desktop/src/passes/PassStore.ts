@@ -4,7 +4,7 @@ import {z} from 'zod';
 import {openPrivateDatabase, type Database} from '../lib/openPrivateDatabase';
 import type {ParsedPass} from './parsePasses';
 
-const SCHEMA_VERSION = 2;
+const SCHEMA_VERSION = 1;
 
 // A pass that left the list keeps its row, without content, so that it is not announced again.
 // seen_passes has every pass file that was listed; old_mail_passes, those found in old mail.

@@ -90,7 +90,7 @@ it('does not announce an existing mailbox when the index is rebuilt', async () =
   await deliverPassMail(source.directory);
   await (await source.openService()).close();
   for (const suffix of ['', '-wal', '-shm']) {
-    rmSync(path.join(source.dataDirectory, `index-v2.db${suffix}`), {force: true});
+    rmSync(path.join(source.dataDirectory, `index-v1.db${suffix}`), {force: true});
   }
   const onNewPass = jest.fn();
 

@@ -188,7 +188,7 @@ it('indexes each message exactly once after an interruption inside an mbox', asy
 it('rebuilds a corrupt index', async () => {
   const source = createSource('notes', {
     'a.md': 'lisbon',
-    '../data/index-v2.db': 'not a database'.repeat(100),
+    '../data/index-v1.db': 'not a database'.repeat(100),
   });
 
   expect(searchTitles(await source.openService(), 'lisbon')).toEqual(['a']);

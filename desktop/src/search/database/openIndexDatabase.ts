@@ -4,7 +4,7 @@ import {hasErrorCode} from '../../errors';
 import {openPrivateDatabase, type Database} from '../../lib/openPrivateDatabase';
 
 /** Increment after a change to the schema, a reader or `foldText`; the index is then rebuilt. */
-const INDEX_VERSION = 2;
+const INDEX_VERSION = 1;
 const FILE_NAME = `index-v${INDEX_VERSION}.db`;
 const INDEX_FILE_PATTERN = /^index-v\d+\.db/;
 
