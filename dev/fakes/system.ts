@@ -24,8 +24,6 @@ export function createFakeClock(stateStorage: StateStorage, getSystemTime: () =>
   };
 }
 
-export type FakeClock = ReturnType<typeof createFakeClock>;
-
 export function createFakeDevice(stateStorage: StateStorage, initialSettings: RegionalSettings) {
   const regionalSettings = createFakeState(stateStorage, 'regionalSettings', initialSettings);
   const platformState = createFakeState<'android' | 'ios'>(stateStorage, 'platform', 'android');
