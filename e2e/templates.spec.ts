@@ -1,9 +1,6 @@
 import {expect, test} from './support/fixtures';
 import type {PhoneApp} from './support/PhoneApp';
 
-// The web build of @gorhom/bottom-sheet logs this for the Fill Sheet; a phone does not.
-test.use({expectedConsoleError: /^could not find scrollable ref!$/});
-
 async function dragHandle(app: PhoneApp, sourceTitle: string, targetRowName: RegExp) {
   const source = (await app.getButton(`Reorder ${sourceTitle}`).boundingBox())!;
   const target = (await app.getButton(targetRowName).boundingBox())!;

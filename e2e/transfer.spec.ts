@@ -4,9 +4,6 @@ import {connectNearby, openSettingsPage} from './support/transferSteps';
 
 const SHARED_URL = 'https://example.com/article?id=7';
 
-// The web build of @gorhom/bottom-sheet logs this for the Fill Sheet; a phone does not.
-test.use({expectedConsoleError: /^could not find scrollable ref!$/});
-
 async function expectSharedUrlPrefilledOnce(app: PhoneApp) {
   await expect(app.getText('Shared link')).toBeVisible();
   await app.pressButton(/^Read later/);

@@ -1,4 +1,12 @@
-require('react-native-reanimated').setUpTests();
+const {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+  setUpTests,
+} = require('react-native-reanimated');
+
+setUpTests();
+// Reanimated warns about each dependency array that bottom-sheet passes for its web build.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
 
 jest.mock(
   'react-native-safe-area-context',

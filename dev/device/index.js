@@ -1,11 +1,14 @@
 // The entry point of debug builds: real services, except push and billing, which need store accounts.
 import '../../src/shared/native/installPolyfills';
-import {DevSettings} from 'react-native';
+import {DevSettings, LogBox} from 'react-native';
 import {registerApp} from '../../src/app';
 import {createNativeServices} from '../../src/shared/native';
 import {createFakeBilling} from '../fakes/billing';
 import {createMemoryStateStorage} from '../fakes/fakeState';
 import {createFakePushChannel} from '../fakes/push';
+
+// bottom-sheet passes dependency arrays to Reanimated's hooks for its web build.
+LogBox.ignoreLogs(['[Reanimated] Dependencies should only be used on the web']);
 
 const nativeServices = createNativeServices();
 const stateStorage = createMemoryStateStorage();

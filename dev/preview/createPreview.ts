@@ -1,3 +1,4 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {registerApp, startApp} from '../../src/app';
 import {updateSettings} from '../../src/entities/settings';
 import {createFakeState} from '../fakes/fakeState';
@@ -6,11 +7,10 @@ import {loadSampleTemplates} from '../sample-data/sampleTemplates';
 import {createBrowserServices} from './createBrowserServices';
 
 async function resetPreview(): Promise<void> {
-  localStorage.clear();
-  // Each deletion completes when the reload closes the open connection.
   for (const {name = ''} of await indexedDB.databases()) {
-    indexedDB.deleteDatabase(name);
+    await createAsyncStorage(name).clear();
   }
+  localStorage.clear();
   location.reload();
 }
 

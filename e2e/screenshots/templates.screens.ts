@@ -1,9 +1,6 @@
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 
-// The web build of @gorhom/bottom-sheet logs this for the Fill Sheet; a phone does not.
-test.use({expectedConsoleError: /^could not find scrollable ref!$/});
-
 test('template list', async ({app}) => {
   await app.launchWithSampleData();
   await captureMainScreen(app, 'templates-list');

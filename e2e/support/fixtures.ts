@@ -13,6 +13,8 @@ const BROWSER_ONLY_MESSAGES = [
   /^Failed to load resource/,
   // react-native-web, for the animations of Paper.
   /^Animated: `useNativeDriver` is not supported/,
+  // The web build of bottom-sheet, for each text input.
+  /^could not find scrollable ref!$/,
 ];
 
 type Fixtures = {
