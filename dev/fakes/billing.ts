@@ -73,6 +73,7 @@ export function createFakeBilling({stateStorage, clock, device, recordEffect}: O
 
   return {
     storeOutcome,
+    accountReceipt,
     subscribeAccount,
     /** Acts as a renewal, or as the approval of a pending purchase. */
     completePayment(period: BillingPeriod) {

@@ -5,10 +5,12 @@ import {
   probeDesktops,
 } from '../../entities/desktop';
 import {
+  checkEntitlement,
   entitlementReducer,
   loadEntitlement,
+  receiptVerificationReducer,
   refreshEntitlement,
-  refreshEntitlementIfDue,
+  retryDeferredVerification,
   selectEntitlement,
 } from '../../entities/entitlement';
 import {
@@ -23,6 +25,7 @@ export const desktopReducers = {
   desktopConnections: desktopConnectionsReducer,
   entitlement: entitlementReducer,
   pairedDesktops: pairedDesktopsReducer,
+  receiptVerification: receiptVerificationReducer,
   templateSync: templateSyncReducer,
 };
 
@@ -34,7 +37,10 @@ export const desktopModule: AppModule = {
     () =>
     (dispatch, _getState, {billing, network}) => {
       billing.onChange(() => dispatch(refreshEntitlement()));
-      network.onChange(() => dispatch(probeDesktops()));
+      network.onChange(() => {
+        dispatch(probeDesktops());
+        dispatch(retryDeferredVerification());
+      });
       dispatch(
         addAppListener({
           predicate: (_action, state, previousState) =>
@@ -49,7 +55,7 @@ export const desktopModule: AppModule = {
     await Promise.all([
       dispatch(probeDesktops()),
       dispatch(syncTemplates()),
-      dispatch(refreshEntitlementIfDue()),
+      dispatch(checkEntitlement()),
     ]);
   },
 };

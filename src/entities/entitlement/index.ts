@@ -2,8 +2,8 @@ export {entitlementReducer, loadEntitlement, selectEntitlement} from './entitlem
 export {useTierStatus} from './useTierStatus';
 export {receiptVerificationReducer, selectVerificationFailure} from './verificationSlice';
 export {
+  checkEntitlement,
   refreshEntitlement,
-  refreshEntitlementIfDue,
   retryDeferredVerification,
   verifyReceipt,
 } from './verifyEntitlement';

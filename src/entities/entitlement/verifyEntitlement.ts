@@ -41,14 +41,14 @@ export const verifyReceipt =
   dispatch =>
     verificationMutex.runExclusive(() => dispatch(applyReceipt(receipt)));
 
-/** Verifies the store's current receipt. Never rejects: after a failure the last entitlement holds. */
-export const refreshEntitlement =
-  (): AppThunk =>
+/** Ends the paid tier if the store has no receipt. Never rejects: after a failure the last entitlement holds. */
+const checkStoreReceipt =
+  ({isVerificationDue}: {isVerificationDue: boolean}): AppThunk =>
   (dispatch, getState, {billing}) =>
     verificationMutex.runExclusive(async () => {
       // Undefined if the store is unavailable, which is permanent on a phone without one.
       const receipt = await billing.getCurrentReceipt().catch(() => undefined);
-      if (receipt) {
+      if (receipt && isVerificationDue) {
         await dispatch(applyReceipt(receipt));
       } else if (receipt === null) {
         dispatch(verificationEnded({failure: null}));
@@ -58,13 +58,17 @@ export const refreshEntitlement =
       }
     });
 
-/** On the free tier this finds a subscription that was bought on another phone. */
-export const refreshEntitlementIfDue =
+export const refreshEntitlement = () => checkStoreReceipt({isVerificationDue: true});
+
+/**
+ * Verifies on the free tier and near expiry. The store is queried in every case, because Google Play
+ * sends no event for a refund, and the query retries a failed acknowledgement of a purchase.
+ */
+export const checkEntitlement =
   (): AppThunk =>
-  async (dispatch, getState, {clock}) => {
-    if (!selectHasPaidTier(getState(), clock.getNow() + RENEWAL_WINDOW_MS)) {
-      await dispatch(refreshEntitlement());
-    }
+  (dispatch, getState, {clock}) => {
+    const isVerificationDue = !selectHasPaidTier(getState(), clock.getNow() + RENEWAL_WINDOW_MS);
+    return dispatch(checkStoreReceipt({isVerificationDue}));
   };
 
 export const retryDeferredVerification = (): AppThunk => async (dispatch, getState) => {

@@ -73,3 +73,21 @@ it('returns to the free tier when the store reports a refund', async () => {
 
   await waitFor(() => expect(selectEntitlement(app.store.getState()).tier).toBe('free'));
 });
+
+it('returns to the free tier at a wake-up after a refund without a store event', async () => {
+  const app = await startSubscribedApp();
+  app.services.billing.accountReceipt.setValue(null);
+
+  await app.runTask();
+
+  expect(hasPaidTier(app)).toBe(false);
+});
+
+it('sends no receipt at a wake-up before the last day of the subscription', async () => {
+  const app = await startSubscribedApp();
+  app.services.http.attemptedRequests.length = 0;
+
+  await app.runTask();
+
+  expect(app.services.http.attemptedRequests).toEqual([]);
+});
