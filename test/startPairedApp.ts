@@ -1,63 +1,73 @@
-import {parsePairingLink} from '@keychime/protocol';
-import {configure} from '@testing-library/react-native';
-import type * as DevDesktopModule from '../dev/desktop/startDevDesktop';
-import type {AppStore} from '../src/app';
-import {pairDesktop} from '../src/entities/desktop';
+import {LINK_PATH, parsePairingLink, type PairingLink} from '@keychime/protocol';
+import {cleanup, configure} from '@testing-library/react-native';
+import type {DevDesktop} from '../dev/desktop/startDevDesktop';
+import {runBackgroundTask, type AppStore} from '../src/app';
+import {pairDesktop, probeDesktop, selectConnection} from '../src/entities/desktop';
 import {verifyReceipt} from '../src/entities/entitlement';
-import {syncTemplates} from '../src/features/sync-templates';
 import {createTemporaryDirectory} from './backend/createTemporaryDirectory';
-import type * as TestBackendModule from './backend/startTestBackend';
 import {trackResources} from './backend/trackResources';
 import {waitUntil} from './backend/waitUntil';
+import {startDevDesktop, startTestBackend} from './nodePrograms';
 import {createTestServices, startTestApp} from './renderApp';
-
-// The daemon and the server are Node programs, so Node's own loader runs them, not Jest's with its
-// React Native transform and export conditions.
-const requireInNode = process.getBuiltinModule('node:module').createRequire(__filename);
-const unregisterLoader = requireInNode('tsx/cjs/api').register();
-const {startDevDesktop}: typeof DevDesktopModule = requireInNode('../dev/desktop/startDevDesktop');
-const {startTestBackend}: typeof TestBackendModule = requireInNode('./backend/startTestBackend');
-afterAll(() => unregisterLoader());
 
 // These tests wait for real sockets, which a busy machine can delay beyond the default second.
 configure({asyncUtilTimeout: 15_000});
 
 const trackResource = trackResources();
 
-/** Starts the real daemon on a new port. It is closed after the test. */
+type DesktopOptions = {backendUrl?: string; dataDirectory?: string; hasSampleData?: boolean};
+
+/** Starts the real daemon on a new port, by default without sources. It is closed after the test. */
 export async function startTestDesktop({
-  backendUrl,
   dataDirectory = trackResource(createTemporaryDirectory()).directory,
-}: {backendUrl?: string; dataDirectory?: string} = {}) {
-  return {...trackResource(await startDevDesktop({dataDirectory, backendUrl})), dataDirectory};
+  hasSampleData = false,
+  backendUrl,
+}: DesktopOptions = {}) {
+  const desktop = await startDevDesktop({dataDirectory, backendUrl, hasSampleData});
+  return {...trackResource(desktop), dataDirectory};
 }
 
 /** Starts a phone on the real clock. Replace `transport.fetch` to delay or lose its requests. */
 export async function startTestPhone(backendUrl: string | null) {
   const transport = {fetch};
+  // A busy machine can exceed the one-second probe timeout, so direct requests are never aborted.
+  const sendRequest = (input: RequestInfo | URL, init?: RequestInit) =>
+    transport.fetch(input, String(input).endsWith(LINK_PATH) ? {...init, signal: undefined} : init);
   const services = createTestServices({
     getSystemTime: () => Date.now(),
-    http: {backendUrl, fetch: (input, init) => transport.fetch(input, init)},
+    http: {backendUrl, fetch: sendRequest},
   });
-  trackResource({close: () => services.network.currentNetwork.setValue('offline')});
+  trackResource({
+    async close() {
+      // Unmounting comes first, because going offline updates the store outside `act`.
+      await cleanup();
+      services.network.currentNetwork.setValue('offline');
+    },
+  });
   return {...(await startTestApp(services)), transport};
 }
 
-/** Pairs and waits for the first sync. */
-export async function pairWithDesktop(store: AppStore, desktop: DevDesktopModule.DevDesktop) {
-  const parsedLink = parsePairingLink(await desktop.createPairingLink({autoApprove: true}));
-  await waitUntil(
-    async () =>
-      parsedLink.status === 'valid' &&
-      (await store.dispatch(pairDesktop(parsedLink.link, 'Pixel 10'))) === 'approved',
-  );
-  await store.dispatch(syncTemplates());
+export type TestPhone = Awaited<ReturnType<typeof startTestPhone>>;
+
+export function parseValidLink(text: string): PairingLink {
+  const parsedLink = parsePairingLink(text);
+  if (parsedLink.status !== 'valid') {
+    throw new Error(`The link has status "${parsedLink.status}"`);
+  }
+  return parsedLink.link;
+}
+
+/** Pairs, and waits for the sync, the pass check and the wake registration that follow. */
+export async function pairWithDesktop(store: AppStore, desktop: DevDesktop) {
+  const link = parseValidLink(await desktop.createPairingLink({autoApprove: true}));
+  await waitUntil(async () => (await store.dispatch(pairDesktop(link, 'Pixel 10'))) === 'approved');
+  await store.dispatch(runBackgroundTask());
 }
 
 /** Returns a phone at home, on the free tier, that is paired with "Studio iMac". */
-export async function startPairedApp() {
+export async function startPairedApp(options?: Pick<DesktopOptions, 'hasSampleData'>) {
   const backend = trackResource(await startTestBackend());
-  const desktop = await startTestDesktop({backendUrl: backend.url});
+  const desktop = await startTestDesktop({...options, backendUrl: backend.url});
   const phone = await startTestPhone(backend.url);
   await pairWithDesktop(phone.store, desktop);
   return {
@@ -76,17 +86,21 @@ export async function startPairedApp() {
 
 export type PairedApp = Awaited<ReturnType<typeof startPairedApp>>;
 
-/** Takes the phone offline between the desktop's reply and its arrival, once `hasEffect` is true. */
-export function loseReplyAfter(
-  {transport, services}: PairedApp,
-  hasEffect: () => boolean | Promise<boolean>,
-) {
-  transport.fetch = async (input, init) => {
-    const response = await fetch(input, init);
-    if (await hasEffect()) {
-      transport.fetch = fetch;
-      services.network.currentNetwork.setValue('offline');
-    }
-    return response;
-  };
+/** Returns a phone on cellular data that reaches its desktop through the relay. */
+export async function startRelayedApp(options?: Pick<DesktopOptions, 'hasSampleData'>) {
+  const app = await startPairedApp(options);
+  await app.subscribePhone();
+  await app.desktop.activateLicence(await app.backend.issueLicence());
+  app.services.network.currentNetwork.setValue('cellular');
+  await waitForConnectionStatus(app, 'relay');
+  await app.store.dispatch(runBackgroundTask());
+  return app;
+}
+
+/** Repeats the probe, because the daemon connects to the relay asynchronously. */
+export function waitForConnectionStatus({store, desktopId}: PairedApp, expectedStatus: string) {
+  return waitUntil(async () => {
+    await store.dispatch(probeDesktop(desktopId));
+    return selectConnection(store.getState(), desktopId).status === expectedStatus;
+  });
 }

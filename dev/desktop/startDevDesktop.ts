@@ -1,3 +1,4 @@
+import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
 import {configSchema, startDaemon, type Daemon} from '@keychime/desktop';
 import {getTokenKeys, type TemplateDraft} from '@keychime/protocol';
@@ -5,7 +6,12 @@ import {deliverPassMail, writeSampleData} from './sample-data';
 
 const HOST = '127.0.0.1';
 
-type DevDesktopOptions = {dataDirectory: string; backendUrl?: string; licenceKey?: string};
+type DevDesktopOptions = {
+  dataDirectory: string;
+  backendUrl?: string;
+  /** If false, the daemon has no sources and indexes nothing. */
+  hasSampleData?: boolean;
+};
 
 /** `detail` is a file name, or the text that the action received. */
 type DevDesktopEffect =
@@ -70,16 +76,19 @@ function createTemplateControls(getControl: () => Daemon['control']) {
       const templateId = await findTemplateId(fields.title);
       return getControl().saveTemplate({draft: createDraft(fields), templateId});
     },
-    async deleteTemplate(title: string) {
-      await getControl().deleteTemplate({templateId: (await findTemplateId(title)) ?? title});
-    },
   };
 }
 
 /** Starts the real daemon on loopback over sample data. It records its effects on the desktop. */
-export async function startDevDesktop({dataDirectory, backendUrl, licenceKey}: DevDesktopOptions) {
+export async function startDevDesktop({
+  dataDirectory,
+  backendUrl,
+  hasSampleData = true,
+}: DevDesktopOptions) {
   const sampleDirectory = path.resolve(dataDirectory, 'home');
-  const sources = await writeSampleData(sampleDirectory, Date.now());
+  const sources = hasSampleData ? await writeSampleData(sampleDirectory, Date.now()) : {};
+  // Without a notes source, the default is a file in the home directory.
+  const notePath = path.join(sampleDirectory, 'Notes', 'Keychime.md');
   const effects: DevDesktopEffect[] = [];
   const {onPairingRequest, ...pairingControls} = createPairingControls(getControl);
 
@@ -90,7 +99,7 @@ export async function startDevDesktop({dataDirectory, backendUrl, licenceKey}: D
     };
     return startDaemon({
       dataDirectory: path.resolve(dataDirectory, 'daemon'),
-      config: configSchema.parse({name: 'Studio iMac', sources, network, backendUrl}),
+      config: configSchema.parse({name: 'Studio iMac', sources, notePath, network, backendUrl}),
       effects: {
         openPath: recordPath('open'),
         revealPath: recordPath('reveal'),
@@ -111,17 +120,17 @@ export async function startDevDesktop({dataDirectory, backendUrl, licenceKey}: D
     return daemon.control;
   }
 
-  async function stop(): Promise<void> {
+  async function stopDaemon(): Promise<void> {
     await daemon?.close();
     daemon = undefined;
   }
 
   let daemon: Daemon | undefined = await startOnPort(0);
   const {desktopId, port} = daemon;
-  await daemon.waitUntilIndexed();
-  if (licenceKey) {
-    await daemon.control.activateLicence({licenceKey});
-  }
+  await daemon.waitUntilIndexed().catch(async error => {
+    await stopDaemon();
+    throw error;
+  });
 
   return {
     desktopId,
@@ -131,7 +140,7 @@ export async function startDevDesktop({dataDirectory, backendUrl, licenceKey}: D
     ...pairingControls,
     ...createTemplateControls(getControl),
     getStatus: () => getControl().getStatus({}),
-    activateLicence: (key: string) => getControl().activateLicence({licenceKey: key}),
+    activateLicence: (licenceKey: string) => getControl().activateLicence({licenceKey}),
     listPhones: () => getControl().listPhones({}),
     /** Without `name`, removes every phone. */
     async removePhone(name?: string) {
@@ -143,13 +152,18 @@ export async function startDevDesktop({dataDirectory, backendUrl, licenceKey}: D
     listEffects: () => [...effects],
     deliverPass: (kind: 'boardingPass' | 'eventTicket' = 'boardingPass') =>
       deliverPassMail(sampleDirectory, {kind, now: Date.now()}),
+    addDocument: (fileName: string, byteCount: number) =>
+      writeFile(
+        path.join(sampleDirectory, 'Documents', path.basename(fileName)),
+        new Uint8Array(byteCount),
+      ),
     isRunning: () => daemon !== undefined,
-    stop,
+    stop: stopDaemon,
     /** Restarts a stopped daemon with the same port and state. */
     async start() {
       daemon ??= await startOnPort(port);
       await daemon.waitUntilIndexed();
     },
-    close: stop,
+    close: stopDaemon,
   };
 }

@@ -23,6 +23,7 @@ type DesktopState = {
   hasPaidTier: boolean;
   isRunning: boolean;
   isPhoneRemoved: boolean;
+  isSearchFailing: boolean;
   /** Oldest first. The content of each file is its `fileId`. */
   passes: PassSummary[];
   /** `lostReply` fails the connection instead of sealing an error. */
@@ -49,6 +50,7 @@ export async function createPassDesktop(port: number) {
     hasPaidTier: false,
     isRunning: true,
     isPhoneRemoved: false,
+    isSearchFailing: false,
     passes: [],
     failuresByFileId: {},
     wake: null,
@@ -66,7 +68,7 @@ export async function createPassDesktop(port: number) {
       version,
       hasPaidTier,
       actions: [],
-      sourceKinds: [],
+      sourceKinds: ['mail'],
       indexing: null,
     };
   }
@@ -89,6 +91,10 @@ export async function createPassDesktop(port: number) {
         return encodePlaintext({
           result: await answerSyncRequest(library, LINK_METHODS[method].params.parse(params)),
         });
+      case 'searchDesktop':
+        return state.isSearchFailing
+          ? encodeError('internalError')
+          : encodePlaintext({result: {results: [], nextCursor: null}});
       case 'listPasses':
         return encodePlaintext({result: {passes: [...state.passes].reverse()}});
       case 'getFileChunk':

@@ -1,6 +1,5 @@
 import {shallowEqual} from 'react-redux';
-import {findReconnectedIds} from '../../entities/desktop';
-import {receiptVerificationReducer, retryDeferredVerification} from '../../entities/entitlement';
+import {addReconnectListener} from '../../entities/desktop';
 import {loadPasses, passListReducer} from '../../entities/pass';
 import {checkPasses, checkReconnectedDesktop, passChecksReducer} from '../../features/check-passes';
 import {
@@ -16,7 +15,6 @@ import type {AppModule} from './AppModule';
 export const passesReducers = {
   passChecks: passChecksReducer,
   passList: passListReducer,
-  receiptVerification: receiptVerificationReducer,
   wake: wakeReducer,
 };
 
@@ -38,10 +36,7 @@ export const passesModule: AppModule = {
   startListeners:
     () =>
     (dispatch, _getState, {network}) => {
-      network.onChange(() => {
-        dispatch(retryDeferredVerification());
-        dispatch(refreshPasses());
-      });
+      network.onChange(() => dispatch(refreshPasses()));
       dispatch(
         addAppListener({
           predicate: (_action, state, previousState) =>
@@ -50,15 +45,9 @@ export const passesModule: AppModule = {
         }),
       );
       dispatch(
-        addAppListener({
-          predicate: (_action, state, previousState) =>
-            findReconnectedIds(state, previousState).length > 0,
-          effect: (_action, {getState, getOriginalState}) => {
-            findReconnectedIds(getState(), getOriginalState()).forEach(id =>
-              dispatch(checkReconnectedDesktop(id)),
-            );
-            dispatch(sendWakeAddress());
-          },
+        addReconnectListener(desktopId => {
+          dispatch(checkReconnectedDesktop(desktopId));
+          dispatch(sendWakeAddress());
         }),
       );
     },

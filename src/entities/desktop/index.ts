@@ -1,13 +1,12 @@
 export {describeDesktopError, describeElapsedTime} from './lib/describeDesktop';
-export {isKnownDate} from './lib/isKnownDate';
+export {formatShortDate, formatShortDateTime, isKnownDate} from './lib/desktopDates';
 export {callDesktop, downloadDesktopFile} from './model/callDesktop';
 export {DesktopUnavailableError, hasLinkErrorCode} from './model/connectionFailure';
 export {
+  addReconnectListener,
   desktopConnectionsReducer,
-  findReconnectedIds,
   isConnected,
   selectConnection,
-  selectHasConnectedDesktop,
   selectIsConnected,
 } from './model/connectionsSlice';
 export {pairDesktop, unpairDesktop, type PairingStatus} from './model/pairDesktop';
@@ -19,6 +18,7 @@ export {
   selectActiveDesktop,
   selectDesktop,
   selectDesktops,
+  selectUnrevokedDesktops,
   setActiveDesktop,
   type PairedDesktop,
 } from './model/pairedDesktopsSlice';

@@ -1,3 +1,2 @@
-export {formatPassDate, formatPassDateTime} from './lib/formatPassDate';
 export {isUpdatedPass, type Pass} from './model/passList';
 export * from './model/passListSlice';

@@ -1,23 +1,17 @@
-import {
-  formatPassDateTime,
-  isUpdatedPass,
-  selectPasses,
-  updatePasses,
-  type Pass,
-} from '../../entities/pass';
+import {formatShortDateTime, isKnownDate} from '../../entities/desktop';
+import {isUpdatedPass, selectPasses, updatePasses, type Pass} from '../../entities/pass';
 import {t} from '../../shared/i18n';
 import type {AppThunk} from '../../shared/lib';
 import type {RegionalSettings} from '../../shared/services';
 
 function describeSinglePass(pass: Pass, now: number, settings: RegionalSettings) {
   const titleKey = isUpdatedPass(pass) ? 'updateTitle' : 'newTitle';
-  const summary =
-    pass.relevantAt === null
-      ? pass.title
-      : t('passes.notification.datedSummary', {
-          title: pass.title,
-          dateTime: formatPassDateTime(pass.relevantAt, now, settings),
-        });
+  const summary = isKnownDate(pass.relevantAt)
+    ? t('passes.notification.datedSummary', {
+        title: pass.title,
+        dateTime: formatShortDateTime(pass.relevantAt, now, settings),
+      })
+    : pass.title;
   return {
     title: t(`passes.notification.${titleKey}`, {kind: t(`passes.kinds.${pass.kind}`)}),
     body: t('passes.notification.body', {summary}),

@@ -61,7 +61,6 @@ const downloadMissingPasses =
         failure = classifyError(error) ?? failure;
       }
     }
-    await dispatch(announcePasses()).catch(logError);
     return failure;
   };
 
@@ -74,6 +73,8 @@ const checkDesktopPasses =
         downloadMutex.runExclusive(() => dispatch(downloadMissingPasses(desktopId, summaries))),
       classifyError,
     );
+    // Also after a failure: an earlier process can have stopped between a download and its notification.
+    await downloadMutex.runExclusive(() => dispatch(announcePasses())).catch(logError);
     dispatch(passCheckEnded({desktopId, failure}));
   };
 

@@ -1,12 +1,10 @@
 import {selectCalendarStatus, selectHasEnabledCalendar} from '../../entities/calendar';
-import {selectDesktops} from '../../entities/desktop';
+import {selectUnrevokedDesktops} from '../../entities/desktop';
 import {selectSettings} from '../../entities/settings';
 import {selectWakeState} from './wakeSlice';
 
 export const selectPairedDesktopIds = (state: RootState) =>
-  selectDesktops(state)
-    .filter(({isRevoked}) => !isRevoked)
-    .map(({id}) => id);
+  selectUnrevokedDesktops(state).map(({id}) => id);
 
 export function selectIsWakeAddressNeeded(state: RootState): boolean {
   // The calendar list is empty until it has been read, which must not remove an address.

@@ -6,6 +6,8 @@ export type ActionRequest = {
   actionName: string;
   text: string;
   requestId: string;
+  /** Epoch milliseconds. */
+  createdAt: number;
 };
 
 /** What the user can do about a failure. */

@@ -1,4 +1,4 @@
 export {ActionError} from './ActionError';
-export {runDesktopAction} from './runDesktopAction';
+export {runDesktopAction, selectActionDesktop} from './runDesktopAction';
 export {runTemplateAction} from './runTemplateAction';
 export {useActionRunner} from './useActionRunner';

@@ -1,10 +1,10 @@
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useHaptics} from '../../entities/settings';
 import {t} from '../../shared/i18n';
 import {logError, useAppDispatch, type AppThunk} from '../../shared/lib';
 import {ConfirmDialog, useSnackbar} from '../../shared/ui';
 import {ActionError, type ActionRequest} from './ActionError';
-import {sendActionRequest} from './runDesktopAction';
+import {sendActionRequest} from './sendActionRequest';
 
 type Handlers = {onSuccess?(): void; onFill?(): void; onSubscribe?(): void};
 
@@ -15,9 +15,30 @@ export function useActionRunner({onSuccess, onFill, onSubscribe}: Handlers) {
   const playHapticEffect = useHaptics();
   const [isRunning, setIsRunning] = useState(false);
   const [unansweredRequest, setUnansweredRequest] = useState<ActionRequest>();
+  const isMountedRef = useRef(false);
 
-  function reportFailure({message, recovery}: ActionError) {
-    if (recovery?.type === 'retry') {
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
+  function reportSuccess(confirmation: string) {
+    showMessage({text: confirmation});
+    playHapticEffect('success');
+    onSuccess?.();
+  }
+
+  function reportFailure(error: unknown) {
+    if (!(error instanceof ActionError)) {
+      logError(error);
+      showMessage({text: t('desktop.action.failures.other'), isError: true});
+      return;
+    }
+    const {message, recovery} = error;
+    // A sheet that was closed during the request cannot show the dialog, so it shows the message.
+    if (recovery?.type === 'retry' && isMountedRef.current) {
       setUnansweredRequest(recovery.request);
     } else if (recovery?.type === 'fill' && onFill) {
       onFill();
@@ -32,22 +53,12 @@ export function useActionRunner({onSuccess, onFill, onSubscribe}: Handlers) {
     }
   }
 
-  async function runAction(action: AppThunk<Promise<string>>) {
+  function runAction(action: AppThunk<Promise<string>>): void {
     setUnansweredRequest(undefined);
     setIsRunning(true);
-    try {
-      showMessage({text: await dispatch(action)});
-      playHapticEffect('success');
-      onSuccess?.();
-    } catch (error) {
-      if (error instanceof ActionError) {
-        reportFailure(error);
-      } else {
-        logError(error);
-        showMessage({text: t('desktop.action.failures.other'), isError: true});
-      }
-    }
-    setIsRunning(false);
+    dispatch(action)
+      .then(reportSuccess, reportFailure)
+      .finally(() => setIsRunning(false));
   }
 
   const retryDialog = unansweredRequest && (

@@ -1,2 +1,3 @@
-export {startSyncListeners, syncTemplates, syncWithDesktop} from './syncTemplates';
+export {startSyncListeners} from './startSyncListeners';
+export {syncTemplates, syncWithDesktop} from './syncTemplates';
 export {selectSyncState, templateSyncReducer} from './templateSyncSlice';

@@ -1,13 +1,8 @@
 import {syncLibrary, type TemplateLibrary} from '@keychime/protocol';
 import {Mutex} from 'async-mutex';
-import {
-  callDesktop,
-  DesktopUnavailableError,
-  selectDesktops,
-  findReconnectedIds,
-} from '../../entities/desktop';
+import {callDesktop, DesktopUnavailableError, selectDesktops} from '../../entities/desktop';
 import {selectTemplateRecords, updateTemplates} from '../../entities/template';
-import {addAppListener, logError, type AppThunk} from '../../shared/lib';
+import {logError, type AppThunk} from '../../shared/lib';
 import {selectSyncState, syncStateChanged, type SyncStatus} from './templateSyncSlice';
 
 class LibraryWriteError extends Error {}
@@ -62,30 +57,4 @@ export const syncTemplates = (): AppThunk => async (dispatch, getState) => {
   await Promise.all(desktopIds.map(id => dispatch(syncWithDesktop(id))));
   // A background task must also outlast the syncs that pass received templates on.
   await Promise.all(desktopIds.map(id => mutexesByDesktopId.get(id)?.waitForUnlock()));
-};
-
-/** Omits a desktop that a running sync reconnected, or a sync that keeps failing would restart itself. */
-function findIdsToSync(state: RootState, previousState: RootState): string[] {
-  return findReconnectedIds(state, previousState).filter(
-    id => selectSyncState(state, id).status !== 'syncing',
-  );
-}
-
-export const startSyncListeners = (): AppThunk<void> => dispatch => {
-  // Received templates count as a change, which passes them on to the other desktops. The chain ends
-  // because a sync of equal libraries writes nothing.
-  dispatch(
-    addAppListener({
-      predicate: (_action, state, previousState) =>
-        selectTemplateRecords(state) !== selectTemplateRecords(previousState),
-      effect: () => dispatch(syncTemplates()),
-    }),
-  );
-  dispatch(
-    addAppListener({
-      predicate: (_action, state, previousState) => findIdsToSync(state, previousState).length > 0,
-      effect: (_action, {getState, getOriginalState}) =>
-        findIdsToSync(getState(), getOriginalState()).forEach(id => dispatch(syncWithDesktop(id))),
-    }),
-  );
 };

@@ -1,20 +1,19 @@
-import {parsePairingLink, type PairingLink} from '@keychime/protocol';
 import {millisecondsInMinute} from 'date-fns/constants';
 import {
   pairWithDesktop,
+  parseValidLink,
   startPairedApp,
   startTestDesktop,
   startTestPhone,
 } from '../../../../test/startPairedApp';
-import {callDesktop, pairDesktop, selectDesktops, selectIsConnected, unpairDesktop} from '..';
-
-function parseValidLink(text: string): PairingLink {
-  const parsedLink = parsePairingLink(text);
-  if (parsedLink.status !== 'valid') {
-    throw new Error(`The link has status "${parsedLink.status}"`);
-  }
-  return parsedLink.link;
-}
+import {
+  callDesktop,
+  pairDesktop,
+  selectConnection,
+  selectDesktops,
+  selectIsConnected,
+  unpairDesktop,
+} from '..';
 
 it('finds a desktop at a new address through discovery, with no new pairing', async () => {
   const {store, services, desktop, desktopId} = await startPairedApp();
@@ -78,4 +77,38 @@ it('removes the pairing on both sides when the desktop is reachable', async () =
 
   expect(await desktop.listPhones()).toHaveLength(0);
   expect(selectDesktops(store.getState())).toEqual([]);
+});
+
+describe('phone key pair', () => {
+  const SECRET_KEY = 'phoneKeyPair.v1';
+
+  it('reports an earlier pairing as unpaired after a lost pair is replaced', async () => {
+    const {store, services, desktopId} = await startPairedApp();
+    await services.secureStorage.removeSecret(SECRET_KEY);
+
+    await pairWithDesktop(store, await startTestDesktop());
+
+    expect(selectConnection(store.getState(), desktopId).status).toBe('unpaired');
+  });
+
+  it('pairs after a reinstall that left an unreadable pair in the keychain', async () => {
+    const desktop = await startTestDesktop();
+    const {store, services} = await startTestPhone(null);
+    await services.secureStorage.setSecret(SECRET_KEY, 'not JSON');
+
+    await pairWithDesktop(store, desktop);
+
+    expect(selectIsConnected(store.getState(), desktop.desktopId)).toBe(true);
+  });
+
+  it('keeps the pair of an existing pairing when one keychain read fails', async () => {
+    const {store, services} = await startPairedApp();
+    const link = parseValidLink(await (await startTestDesktop()).createPairingLink());
+    const expectedSecret = await services.secureStorage.getSecret(SECRET_KEY);
+    jest.spyOn(services.secureStorage, 'getSecret').mockRejectedValueOnce(new Error('Locked'));
+
+    await expect(store.dispatch(pairDesktop(link, 'Pixel 10'))).rejects.toThrow('Locked');
+
+    expect(await services.secureStorage.getSecret(SECRET_KEY)).toBe(expectedSecret);
+  });
 });

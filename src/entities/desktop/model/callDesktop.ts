@@ -13,6 +13,9 @@ import {getRoute, probeDesktop, reportRouteFailure} from './routeCache';
 
 const LAST_SEEN_RESOLUTION_MS = millisecondsInMinute;
 
+/** The system can suspend the app during a call, and resume it hours later. */
+const MAX_SEND_DELAY_MS = millisecondsInMinute;
+
 const updateLastSeen =
   (desktopId: string): AppThunk<void> =>
   (dispatch, getState, {clock}) => {
@@ -35,12 +38,17 @@ export const callDesktop =
     params: LinkParams[Method],
     requestId = createRequestId(),
   ): AppThunk<Promise<LinkResults[Method]>> =>
-  dispatch => {
+  (dispatch, _getState, {clock}) => {
+    const sendDeadline = clock.getNow() + MAX_SEND_DELAY_MS;
+
     async function sendRequest(isRetry: boolean): Promise<LinkResults[Method]> {
       const pendingRoute = dispatch(getRoute(desktopId));
       const {client, direct} = await pendingRoute.catch(error => {
         throw new DesktopUnavailableError(getConnectionFailure(error) ?? 'unreachable', isRetry);
       });
+      if (clock.getNow() > sendDeadline) {
+        throw new DesktopUnavailableError('unreachable', isRetry);
+      }
       try {
         const result = await client.callMethod(method, params, {
           requestId,

@@ -1,5 +1,6 @@
 import type {DesktopStatus} from '@keychime/protocol';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {addAppListener} from '../../../shared/lib';
 import type {ConnectionFailure} from './connectionFailure';
 import {selectDesktops} from './pairedDesktopsSlice';
 
@@ -38,12 +39,18 @@ export const selectConnection = (state: RootState, desktopId: string) =>
 export const selectIsConnected = (state: RootState, desktopId: string) =>
   isConnected(selectConnection(state, desktopId).status);
 
-export const selectHasConnectedDesktop = (state: RootState) =>
-  selectDesktops(state).some(({id}) => selectIsConnected(state, id));
-
 /** Returns the desktops that are connected in `state` and were not in `previousState`. */
-export function findReconnectedIds(state: RootState, previousState: RootState): string[] {
+function findReconnectedIds(state: RootState, previousState: RootState): string[] {
   return selectDesktops(state)
     .map(({id}) => id)
     .filter(id => selectIsConnected(state, id) && !selectIsConnected(previousState, id));
 }
+
+/** Returns an action that has `listener` called for each desktop that becomes connected. */
+export const addReconnectListener = (listener: (desktopId: string) => void) =>
+  addAppListener({
+    predicate: (_action, state, previousState) =>
+      findReconnectedIds(state, previousState).length > 0,
+    effect: (_action, {getState, getOriginalState}) =>
+      findReconnectedIds(getState(), getOriginalState()).forEach(listener),
+  });

@@ -24,6 +24,8 @@ const storePairing =
   ({link, phoneName, address, status}: Approval): AppThunk =>
   async (dispatch, getState, {clock, network}) => {
     const previous = selectDesktop(getState(), link.desktopId);
+    // A late `unpaired` reply on the previous route must not revoke the new pairing.
+    dispatch(dropRoute(link.desktopId));
     await dispatch(
       storeDesktop({
         ...getStatusFields(status),
@@ -48,7 +50,7 @@ const storePairing =
 export const pairDesktop =
   (link: PairingLink, phoneName: string): AppThunk<Promise<PairingStatus>> =>
   async (dispatch, _getState, services) => {
-    const {network, permissions, secureStorage} = services;
+    const {network, permissions} = services;
     if ((await network.getConnectionType()) !== 'local') {
       return 'noLocalNetwork';
     }
@@ -56,7 +58,7 @@ export const pairDesktop =
     if ((await permissions.requestPermission('localNetwork')) === 'denied') {
       return 'localNetworkDenied';
     }
-    const {publicKey} = await ensurePhoneKeyPair(secureStorage);
+    const {publicKey} = await dispatch(ensurePhoneKeyPair());
     try {
       const {address, result: reply} = await probeLocalNetwork(link, services, sendEnvelope =>
         requestPairing(link, {publicKey, name: phoneName}, sendEnvelope),

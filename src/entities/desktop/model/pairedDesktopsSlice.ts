@@ -21,7 +21,7 @@ const pairedDesktopSchema = z.object({
   homeNetworkId: z.string().nullable(),
   /** Epoch milliseconds. */
   lastSeen: z.number(),
-  /** True once the desktop has reported, in a sealed reply, that it removed this phone. */
+  /** True after a sealed `unpaired` reply, or after the loss of the phone's key pair. */
   isRevoked: z.boolean(),
   version: z.string(),
   /** True if `version` supports passes. */
@@ -78,6 +78,12 @@ export const removeDesktop = (desktopId: string) =>
     desktops: state.desktops.filter(({id}) => id !== desktopId),
   }));
 
+export const revokeDesktops = () =>
+  slice.updateState(state => ({
+    ...state,
+    desktops: state.desktops.map(desktop => ({...desktop, isRevoked: true})),
+  }));
+
 export const renameDesktop = (desktopId: string, name: string) => updateDesktop(desktopId, {name});
 
 export const setActiveDesktop = (activeId: string) =>
@@ -85,6 +91,10 @@ export const setActiveDesktop = (activeId: string) =>
 
 /** Includes revoked desktops, which stay listed until the user removes or pairs them again. */
 export const selectDesktops = (state: RootState) => state.pairedDesktops.desktops;
+
+export const selectUnrevokedDesktops = createSelector(selectDesktops, desktops =>
+  desktops.filter(({isRevoked}) => !isRevoked),
+);
 
 export const selectDesktop = (state: RootState, desktopId: string | null) =>
   selectDesktops(state).find(({id}) => id === desktopId);

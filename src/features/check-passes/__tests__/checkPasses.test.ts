@@ -112,7 +112,7 @@ describe('announcements', () => {
     expect(getTitles(app)).not.toContain('Ticket 12');
   });
 
-  it('repeats a failed notification at the next check', async () => {
+  it('repeats a failed notification at the next check while the desktop is off', async () => {
     const app = await startWithDesktop();
     jest.spyOn(console, 'error').mockImplementation(() => {});
     jest
@@ -120,10 +120,21 @@ describe('announcements', () => {
       .mockRejectedValueOnce(new Error('Failed'));
     app.desktop.state.passes = createPassSummaries(1);
     await app.runTask();
+    app.desktop.state.isRunning = false;
 
     await app.runTask();
 
     expect(getNotifications(app)).toHaveLength(1);
+  });
+
+  it('announces a pass without its date if relevantAt is outside the range of Date', async () => {
+    const passes = [createPassSummary(1, {relevantAt: Number.MAX_SAFE_INTEGER})];
+
+    const app = await startWithDesktop({passes});
+
+    expect(getNotifications(app)).toMatchObject([
+      {body: 'Ticket 1. Tap to add it to your wallet.'},
+    ]);
   });
 });
 

@@ -3,6 +3,7 @@ import {startTestApp} from '../../../../test/renderApp';
 import {pairWithDesktop, startPairedApp, startTestDesktop} from '../../../../test/startPairedApp';
 import {buildBlank, buildDraft} from '../../../../test/templateBuilders';
 import type {AppStore} from '../../../app';
+import {updateDesktop} from '../../../entities/desktop/model/pairedDesktopsSlice';
 import {addTemplates, selectTemplates} from '../../../entities/template';
 import {runTemplateAction} from '..';
 
@@ -80,11 +81,22 @@ it('runs once if the first reply is lost and the desktop stays reachable', async
   expect(desktop.listEffects()).toHaveLength(1);
 });
 
-it('runs on another desktop if the active one is stopped', async () => {
+it('does not run on another desktop if the active one is stopped', async () => {
   const {store, desktop} = await startPairedApp();
   const activeDesktop = await startTestDesktop();
   await pairWithDesktop(store, activeDesktop);
   await activeDesktop.stop();
+
+  await expect(runDraft(store)).rejects.toThrow('Desktop not reachable');
+
+  expect(desktop.listEffects()).toEqual([]);
+});
+
+it('runs on another desktop if only that one offers the action', async () => {
+  const {store, desktop} = await startPairedApp();
+  const activeDesktop = await startTestDesktop();
+  await pairWithDesktop(store, activeDesktop);
+  await store.dispatch(updateDesktop(activeDesktop.desktopId, {actions: []}));
 
   await runDraft(store);
 

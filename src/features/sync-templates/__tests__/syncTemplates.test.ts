@@ -1,9 +1,9 @@
 import {cpSync, rmSync} from 'node:fs';
 import {millisecondsInMinute} from 'date-fns/constants';
 import {waitUntil} from '../../../../test/backend/waitUntil';
+import {loseReplyAfter} from '../../../../test/networkFaults';
 import {startTestApp} from '../../../../test/renderApp';
 import {
-  loseReplyAfter,
   pairWithDesktop,
   startPairedApp,
   startTestDesktop,
@@ -94,7 +94,6 @@ it('sends an offline edit when the phone returns home', async () => {
 
 it('serves ten concurrent calls with one request', async () => {
   const {store, services} = await startPairedApp();
-  await store.dispatch(runBackgroundTask());
   services.http.attemptedRequests.length = 0;
 
   await Promise.all(Array.from({length: 10}, () => store.dispatch(syncTemplates())));

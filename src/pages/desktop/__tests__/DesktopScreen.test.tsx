@@ -1,55 +1,48 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
-import {renderApp} from '../../../../test/renderApp';
+import {act, screen} from '@testing-library/react-native';
+import {openDesktopTab, waitUntilIdle} from '../../../../test/desktopScreenActions';
+import {delayReply, loseReplyAfter} from '../../../../test/networkFaults';
 import {enterText, pressControl} from '../../../../test/screenActions';
-import {
-  pairWithDesktop,
-  startPairedApp,
-  startTestDesktop,
-  type PairedApp,
-} from '../../../../test/startPairedApp';
-import {runBackgroundTask} from '../../../app/model/backgroundTask';
-import {callDesktop, renameDesktop} from '../../../entities/desktop';
+import {setUpSampleDesktop} from '../../../../test/setUpSampleDesktop';
+import {pairWithDesktop, startTestDesktop} from '../../../../test/startPairedApp';
+import {renameDesktop} from '../../../entities/desktop';
 import {updateDesktop} from '../../../entities/desktop/model/pairedDesktopsSlice';
 
-async function openDesktopTab(app: PairedApp) {
-  await renderApp(app);
-  await pressControl('Desktop', 'tab');
-  await act(() => app.store.dispatch(runBackgroundTask()));
-}
+const startSearchApp = setUpSampleDesktop();
 
-/** Holds back the reply to the next request until the returned function is called. */
-function delayNextReply({transport}: PairedApp) {
-  let releaseReply = () => {};
-  const release = new Promise<void>(resolve => (releaseReply = resolve));
-  transport.fetch = async (input, init) => {
-    transport.fetch = fetch;
-    const [response] = await Promise.all([fetch(input, init), release]);
-    return response;
-  };
-  return releaseReply;
+async function openSearch() {
+  const app = await startSearchApp();
+  await openDesktopTab(app);
+  return app;
 }
 
 it('keeps the newer results when the reply to an older query arrives last', async () => {
-  const app = await startPairedApp();
-  await openDesktopTab(app);
-  const releaseReply = delayNextReply(app);
+  const app = await openSearch();
+  const delayedReply = delayReply(app);
   await enterText('Search your desktop', 'lisbon');
-  await waitFor(() => expect(app.transport.fetch).toBe(fetch));
+  const releaseReply = await act(() => delayedReply);
   await enterText('Search your desktop', 'bouldering');
   await screen.findByText('Climbing club');
 
-  await act(async () => {
-    releaseReply();
-    await app.store.dispatch(callDesktop(app.desktopId, 'getStatus', {}));
-  });
+  releaseReply();
+  await waitUntilIdle(app);
 
   expect(screen.getByText('Climbing club')).toBeVisible();
   expect(screen.queryByText('Your booking is confirmed')).toBeNull();
 });
 
-it('says so when the desktop has no source of the chosen kind', async () => {
-  const app = await startPairedApp();
-  await openDesktopTab(app);
+it('repeats a search that lost its reply when the network returns', async () => {
+  const app = await openSearch();
+  loseReplyAfter(app, () => true);
+  await enterText('Search your desktop', 'lisbon');
+  await screen.findByText('You’re offline');
+
+  await act(() => app.services.network.currentNetwork.setValue('homeWifi'));
+
+  expect(await screen.findByText('Your booking is confirmed')).toBeVisible();
+});
+
+it('shows a notice when the desktop has no source of the selected kind', async () => {
+  const app = await openSearch();
   await act(() => app.store.dispatch(updateDesktop(app.desktopId, {sourceKinds: ['mail']})));
 
   await pressControl('Notes', 'radio');
@@ -58,7 +51,7 @@ it('says so when the desktop has no source of the chosen kind', async () => {
 });
 
 it('opens a result on the desktop that the switcher selected', async () => {
-  const app = await startPairedApp();
+  const app = await startSearchApp();
   await app.store.dispatch(renameDesktop(app.desktopId, 'Office'));
   await pairWithDesktop(app.store, await startTestDesktop());
   await openDesktopTab(app);
@@ -69,5 +62,19 @@ it('opens a result on the desktop that the switcher selected', async () => {
   await pressControl('Open on desktop');
 
   await screen.findByText('Opened on Office');
-  expect(app.desktop.listEffects()).toEqual([{type: 'open', detail: 'Places to eat.md'}]);
+  expect(app.listEffects()).toEqual([{type: 'open', detail: 'Places to eat.md'}]);
+});
+
+it('opens a result once when Open on desktop is pressed again before the reply', async () => {
+  const app = await openSearch();
+  await enterText('Search your desktop', 'custard');
+  const delayedReply = delayReply(app, () => app.listEffects().length > 0);
+  await pressControl('Open on desktop');
+  const releaseReply = await act(() => delayedReply);
+
+  await pressControl('Open on desktop');
+  releaseReply();
+  await waitUntilIdle(app);
+
+  expect(app.listEffects()).toHaveLength(1);
 });

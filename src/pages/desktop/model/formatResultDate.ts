@@ -1,5 +1,5 @@
-import {isKnownDate} from '../../../entities/desktop';
-import {formatDate, formatTime, toLocalDate} from '../../../shared/lib';
+import {formatShortDate, isKnownDate} from '../../../entities/desktop';
+import {formatTime, toLocalDate} from '../../../shared/lib';
 import type {RegionalSettings} from '../../../shared/services';
 
 /** Returns the time for today, the day and month for this year, and otherwise also the year. */
@@ -11,11 +11,6 @@ export function formatResultDate(
   if (!isKnownDate(instant)) {
     return '';
   }
-  const date = toLocalDate(instant, settings.timeZone);
-  const today = toLocalDate(now, settings.timeZone);
-  if (date === today) {
-    return formatTime(instant, settings);
-  }
-  const year = date.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
-  return formatDate(date, settings.locale, {day: 'numeric', month: 'short', year});
+  const isToday = toLocalDate(instant, settings.timeZone) === toLocalDate(now, settings.timeZone);
+  return isToday ? formatTime(instant, settings) : formatShortDate(instant, now, settings);
 }

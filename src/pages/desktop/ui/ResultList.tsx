@@ -1,7 +1,9 @@
 import type {SearchResult} from '@keychime/protocol';
+import {useBottomTabBarHeight} from '@react-navigation/bottom-tabs';
 import {millisecondsInMinute} from 'date-fns/constants';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {describeDesktopError, type PairedDesktop} from '../../../entities/desktop';
 import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
@@ -32,6 +34,9 @@ export function ResultList({desktop, search, placeholder}: Props & {placeholder:
   const {phase, results, nextCursor} = search;
   const now = useNow(millisecondsInMinute);
   const regionalSettings = useRegionalSettings();
+  // The keyboard covers the list without resizing it, and would hide a centred placeholder.
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const keyboardOverlap = Math.max(keyboardHeight - useBottomTabBarHeight(), 0);
   const listRef = useRef<FlatList<SearchResult>>(null);
   // Until the user expands or collapses a row, the first one is expanded.
   const [expandedId = results[0]?.id, setExpandedId] = useState<string | null>();
@@ -67,11 +72,11 @@ export function ResultList({desktop, search, placeholder}: Props & {placeholder:
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, {paddingBottom: keyboardOverlap + spacing.lg}]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: {flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg},
+  content: {flexGrow: 1, paddingHorizontal: spacing.gutter},
 });

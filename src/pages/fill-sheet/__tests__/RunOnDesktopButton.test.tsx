@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {waitUntilIdle} from '../../../../test/desktopScreenActions';
 import {renderApp} from '../../../../test/renderApp';
 import {pressControl} from '../../../../test/screenActions';
 import {startPairedApp} from '../../../../test/startPairedApp';
@@ -15,6 +16,7 @@ async function openActingTemplate() {
   await renderApp(app);
   await pressControl(/^Greeting/);
   await screen.findByRole('button', {name: 'Run on desktop'});
+  await waitUntilIdle(app);
   return app;
 }
 

@@ -1,15 +1,13 @@
-import {useEffect} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
+import {isConnected, useLiveConnection, type PairedDesktop} from '../../../entities/desktop';
 import {
-  probeDesktops,
-  selectActiveDesktop,
-  selectConnection,
-  selectHasConnectedDesktop,
-} from '../../../entities/desktop';
-import {runDesktopAction, useActionRunner} from '../../../features/run-desktop-action';
+  runDesktopAction,
+  selectActionDesktop,
+  useActionRunner,
+} from '../../../features/run-desktop-action';
 import {t} from '../../../shared/i18n';
-import {useAppDispatch, useAppSelector} from '../../../shared/lib';
+import {useAppSelector} from '../../../shared/lib';
 import {Button, Notice} from '../../../shared/ui';
 
 /** Below this width, at the default text size, the other buttons of the sheet take a row each. */
@@ -23,28 +21,17 @@ type Props = {
   onSuccess(): void;
 };
 
-function selectStatusLine(state: RootState): string | undefined {
-  const desktop = selectActiveDesktop(state);
-  return (
-    desktop &&
-    t('desktop.statusLine', {
-      name: desktop.name,
-      status: t(`desktop.statuses.${selectConnection(state, desktop.id).status}`),
-    })
-  );
-}
-
-/** While no desktop is reachable, the status of the active one replaces the button. */
-export function RunOnDesktopButton({actionName, text, validateForm, onSuccess}: Props) {
-  const dispatch = useAppDispatch();
-  const hasConnectedDesktop = useAppSelector(selectHasConnectedDesktop);
-  const statusLine = useAppSelector(selectStatusLine);
+function DesktopButton({
+  desktop: {id, name},
+  actionName,
+  text,
+  validateForm,
+  onSuccess,
+}: Props & {desktop: PairedDesktop}) {
+  const {status} = useLiveConnection(id);
   const {isRunning, runAction, retryDialog} = useActionRunner({onSuccess});
   const {width, fontScale} = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
-  useEffect(() => {
-    dispatch(probeDesktops());
-  }, [dispatch]);
 
   // A third row of buttons above the keyboard would leave no room for the focused field.
   if (isKeyboardVisible && width < NARROW_WIDTH * fontScale) {
@@ -52,7 +39,7 @@ export function RunOnDesktopButton({actionName, text, validateForm, onSuccess}: 
   }
   return (
     <>
-      {hasConnectedDesktop || isRunning ? (
+      {isConnected(status) || isRunning ? (
         <Button
           variant="secondary"
           icon="zap"
@@ -61,9 +48,18 @@ export function RunOnDesktopButton({actionName, text, validateForm, onSuccess}: 
           onPress={() => validateForm() && runAction(runDesktopAction(actionName, text))}
         />
       ) : (
-        statusLine && <Notice icon="zap" text={statusLine} />
+        <Notice
+          icon="zap"
+          text={t('desktop.statusLine', {name, status: t(`desktop.statuses.${status}`)})}
+        />
       )}
       {retryDialog}
     </>
   );
+}
+
+/** While the desktop of the action is not reachable, its status replaces the button. */
+export function RunOnDesktopButton(props: Props) {
+  const desktop = useAppSelector(state => selectActionDesktop(state, props.actionName));
+  return desktop && <DesktopButton {...props} desktop={desktop} />;
 }

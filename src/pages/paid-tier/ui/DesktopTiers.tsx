@@ -1,4 +1,8 @@
-import {selectDesktops, useLiveConnection, type PairedDesktop} from '../../../entities/desktop';
+import {
+  selectUnrevokedDesktops,
+  useLiveConnection,
+  type PairedDesktop,
+} from '../../../entities/desktop';
 import {t} from '../../../shared/i18n';
 import {useAppSelector} from '../../../shared/lib';
 import {Notice} from '../../../shared/ui';
@@ -15,7 +19,7 @@ function DesktopTier({desktop: {id, name, hasPaidTier}}: {desktop: PairedDesktop
 }
 
 export function DesktopTiers() {
-  const desktops = useAppSelector(selectDesktops).filter(({isRevoked}) => !isRevoked);
+  const desktops = useAppSelector(selectUnrevokedDesktops);
   if (desktops.length === 0) {
     return <Notice icon="warning-box" text={t('paidTier.desktops.none')} />;
   }

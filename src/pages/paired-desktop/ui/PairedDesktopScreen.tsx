@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {ConnectionBanner, selectDesktop} from '../../../entities/desktop';
 import {t} from '../../../shared/i18n';
@@ -14,11 +15,12 @@ const formatList = (names: string[]) => names.join(', ') || t('desktop.details.n
 export function PairedDesktopScreen({navigation, route}: ScreenProps<'PairedDesktop'>) {
   const desktop = useAppSelector(state => selectDesktop(state, route.params.desktopId));
   const isRemoved = !desktop;
+  const isFocused = useIsFocused();
   useEffect(() => {
-    if (isRemoved) {
+    if (isRemoved && isFocused) {
       navigation.goBack();
     }
-  }, [isRemoved, navigation]);
+  }, [isFocused, isRemoved, navigation]);
   if (isRemoved) {
     return null;
   }

@@ -10,15 +10,14 @@ export function UnpairButton({desktop: {id, name}}: {desktop: PairedDesktop}) {
   const showMessage = useSnackbar();
   const [step, setStep] = useState<'idle' | 'confirming' | 'unpairing'>('idle');
 
-  async function removePairing() {
+  function removePairing(): void {
     setStep('unpairing');
-    await runOperation(async () => {
+    runOperation(async () => {
       const isRemovedOnDesktop = await dispatch(unpairDesktop(id));
       showMessage({
         text: t(`desktop.details.${isRemovedOnDesktop ? 'unpaired' : 'unpairedLocally'}`, {name}),
       });
-    });
-    setStep('idle');
+    }).finally(() => setStep('idle'));
   }
 
   return (

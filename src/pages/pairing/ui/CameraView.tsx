@@ -38,11 +38,13 @@ export function CameraView({onScan}: {onScan(text: string): void}) {
         <Text style={styles.message}>
           {t(`desktop.pairing.camera.${needsPermission ? status : 'failed'}`)}
         </Text>
-        {needsPermission && (
+        {needsPermission ? (
           <Button
             label={t(status === 'denied' ? 'common.openSettings' : 'desktop.pairing.camera.allow')}
             onPress={() => requestPermission().catch(logError)}
           />
+        ) : (
+          <Button label={t('common.retry')} onPress={() => setHasFailed(false)} />
         )}
       </>
     );

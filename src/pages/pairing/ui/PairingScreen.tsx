@@ -1,5 +1,6 @@
 import {parsePairingLink} from '@keychime/protocol';
-import {useMemo, useState} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useMemo, useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {useHaptics} from '../../../entities/settings';
 import {t} from '../../../shared/i18n';
@@ -11,6 +12,21 @@ export function PairingScreen({navigation, route: {params}}: ScreenProps<'Pairin
   const playHapticEffect = useHaptics();
   const [linkText, setLinkText] = useState(params?.link);
   const parsedLink = useMemo(() => (linkText ? parsePairingLink(linkText) : undefined), [linkText]);
+  const [isPaired, setIsPaired] = useState(false);
+  const isFocused = useIsFocused();
+
+  // Leaving waits for the focus, or it would close an alarm that is ringing above this screen.
+  useEffect(() => {
+    if (!isPaired || !isFocused) {
+      return;
+    }
+    // A link can open this screen above a form, which must stay open.
+    if (params && navigation.getState().routes.length > 2) {
+      navigation.goBack();
+    } else {
+      navigation.popTo('Tabs', {screen: 'Desktop'});
+    }
+  }, [isFocused, isPaired, navigation, params]);
 
   if (parsedLink?.status !== 'valid') {
     return <ScanStep failure={parsedLink?.status} onRead={setLinkText} />;
@@ -22,12 +38,7 @@ export function PairingScreen({navigation, route: {params}}: ScreenProps<'Pairin
     AccessibilityInfo.announceForAccessibility(
       t('desktop.pairing.paired', {name: link.desktopName}),
     );
-    // A link can open this screen above a form, which must stay open.
-    if (params && navigation.getState().routes.length > 2) {
-      navigation.goBack();
-    } else {
-      navigation.popTo('Tabs', {screen: 'Desktop'});
-    }
+    setIsPaired(true);
   }
 
   return (

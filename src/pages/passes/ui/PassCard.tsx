@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
-import {describeElapsedTime} from '../../../entities/desktop';
-import {formatPassDateTime, isUpdatedPass} from '../../../entities/pass';
+import {describeElapsedTime, formatShortDateTime, isKnownDate} from '../../../entities/desktop';
+import {isUpdatedPass} from '../../../entities/pass';
 import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
 import {useRegionalSettings} from '../../../shared/lib';
@@ -17,10 +17,9 @@ export function PassCard({pass, now, onAdd}: PassItemProps) {
   const elapsed = describeElapsedTime(now - receivedAt);
   const hasStationCodes =
     route && Object.values(route).every(name => STATION_CODE_PATTERN.test(name));
-  const dateFields =
-    relevantAt === null
-      ? []
-      : [{label: t('passes.when'), value: formatPassDateTime(relevantAt, now, settings)}];
+  const dateFields = isKnownDate(relevantAt)
+    ? [{label: t('passes.when'), value: formatShortDateTime(relevantAt, now, settings)}]
+    : [];
 
   return (
     <Card role="listitem" style={styles.card}>

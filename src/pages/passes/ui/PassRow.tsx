@@ -1,5 +1,6 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {formatPassDate, isUpdatedPass, type Pass} from '../../../entities/pass';
+import {formatShortDate, isKnownDate} from '../../../entities/desktop';
+import {isUpdatedPass, type Pass} from '../../../entities/pass';
 import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
 import {useRegionalSettings} from '../../../shared/lib';
@@ -15,10 +16,11 @@ export function PassRow({pass, now, onAdd}: PassItemProps) {
   const settings = useRegionalSettings();
   const {fontScale} = useWindowDimensions();
   const {title, kind, transitType, relevantAt, receivedAt} = pass;
-  const date = formatPassDate(relevantAt ?? receivedAt, now, settings);
   const details = [
     t(transitType ? `passes.transitTypes.${transitType}` : `passes.kinds.${kind}`),
-    relevantAt === null ? t('passes.receivedOn', {date}) : date,
+    isKnownDate(relevantAt)
+      ? formatShortDate(relevantAt, now, settings)
+      : t('passes.receivedOn', {date: formatShortDate(receivedAt, now, settings)}),
     ...(isUpdatedPass(pass) ? [t('passes.updated')] : []),
   ];
 

@@ -24,7 +24,8 @@ export function useFileViewer(desktop: PairedDesktop, file: DetailOf<'file'>) {
       const bytes = await dispatch(
         downloadDesktopFile(desktop.id, file.fileId, {
           signal,
-          onProgress: byteCount => setReceivedByteCount(byteCount),
+          // The last chunk of a cancelled download can arrive during the next one.
+          onProgress: byteCount => !signal.aborted && setReceivedByteCount(byteCount),
         }),
       );
       if (!signal.aborted) {

@@ -48,8 +48,8 @@ export const desktop = {
       message: 'Keychime needs it to reach {{name}} at home.',
     },
     unpaired: {
-      title: '{{name}} unpaired this phone',
-      message: 'Your templates are still here. Pair again to search and sync.',
+      title: 'No longer paired with {{name}}',
+      message: 'It removed this phone, or this phone was restored. Your templates are still here.',
     },
   },
   errors: {
@@ -121,7 +121,6 @@ export const desktop = {
     to: 'To {{names}}',
     noText: 'There is no text.',
     truncated: 'This is only the beginning. Open it on the desktop to read the rest.',
-    attachments: 'Attachments',
     openFile: 'Open file',
     downloading: 'Downloading',
     downloadProgress: '{{received}} of {{total}}',
@@ -145,7 +144,7 @@ export const desktop = {
     camera: {
       undetermined: 'Keychime uses the camera only to read the pairing code.',
       denied: 'Camera access is off. Turn it on, or paste the link instead.',
-      failed: 'The camera is not available. Paste the link instead.',
+      failed: 'The camera is not available. Try again, or paste the link instead.',
       allow: 'Allow camera',
     },
     ready: 'Ready to pair',
@@ -253,6 +252,7 @@ export const desktop = {
       incomplete: 'This template has a blank that you need to fill in.',
       noDesktop: 'Pair a desktop to run this template.',
       replyLost: 'No reply from {{name}}. The action may have run.',
+      retryExpired: 'It is too late to retry. Check on {{name}} whether the action ran.',
       outcomeUnknown: '{{name}} stopped during the action. It may have run.',
       unknownAction: '{{name}} has no action called “{{actionName}}”.',
       actionFailed: '“{{actionName}}” failed on {{name}}.',

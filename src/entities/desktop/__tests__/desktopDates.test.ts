@@ -1,4 +1,4 @@
-import {formatPassDateTime} from '../lib/formatPassDate';
+import {formatShortDateTime} from '../lib/desktopDates';
 
 const NOW = Date.parse('2027-01-11T09:00Z');
 
@@ -9,5 +9,5 @@ it.each([
 ])('formats %s in %s as "%s"', (instant, timeZone, expectedText) => {
   const settings = {locale: 'en-GB', timeZone, is24HourClock: true};
 
-  expect(formatPassDateTime(Date.parse(instant), NOW, settings)).toBe(expectedText);
+  expect(formatShortDateTime(Date.parse(instant), NOW, settings)).toBe(expectedText);
 });
