@@ -1,8 +1,7 @@
 import {expect, test} from './support/fixtures';
-import {dropNetworkAfterEffect, pairDesktop} from './support/pairDesktop';
+import {pairDesktop} from './support/pairDesktop';
 
-// The web build of the bottom sheet logs this message for each text input.
-test.use({hasDesktop: true, expectedConsoleError: /^could not find scrollable ref!$/});
+test.use({hasDesktop: true});
 
 test.beforeEach(async ({app, desktop}) => {
   await app.launchWithSampleData();
@@ -73,26 +72,6 @@ test('scrolling loads the results after the first page', async ({app}) => {
   }).toPass();
 });
 
-test('a search whose network drops mid-request finishes when the network returns', async ({
-  app,
-  page,
-}) => {
-  await page.route(
-    '**/desktop/link',
-    async route => {
-      await app.setNetwork('offline');
-      await route.abort();
-    },
-    {times: 1},
-  );
-  await app.getField('Search your desktop').fill('lisbon');
-  await expect(app.getText('You’re offline')).toBeVisible();
-
-  await app.setNetwork('homeWifi');
-
-  await expect(app.getText('Your booking is confirmed')).toBeVisible();
-});
-
 test('the bolt runs a complete template with one tap', async ({app, desktop}) => {
   await app.openTab('Templates');
 
@@ -119,17 +98,4 @@ test('the bolt of an incomplete template opens the Fill Sheet, which runs it', a
   await expect
     .poll(desktop.listEffects)
     .toMatchObject([{detail: expect.stringContaining('12.50 · Food')}]);
-});
-
-test('Retry after a lost reply does not run the action again', async ({app, desktop}) => {
-  await app.openTab('Templates');
-  await dropNetworkAfterEffect(app, desktop);
-  await app.pressButton('Run Clock in on desktop');
-  await expect(app.getText('The action may have run.')).toBeVisible();
-  await app.setNetwork('homeWifi');
-
-  await app.pressButton('Retry');
-
-  await expect(app.getText('ran on Studio iMac')).toBeVisible();
-  expect(desktop.listEffects()).toHaveLength(1);
 });

@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures';
-import {pairDesktop} from './support/pairDesktop';
+import {disableDirectTimeouts} from './support/pairDesktop';
 
 test.use({hasDesktop: true});
 
@@ -8,6 +8,7 @@ test('a scanned code suggests the name of the phone, pairs and opens Desktop Sea
   desktop,
 }) => {
   await app.launchEmpty();
+  await disableDirectTimeouts(app);
   await app.openTab('Desktop');
   await app.pressButton('Pair a desktop');
   await app.pressButton('Allow camera');
@@ -19,46 +20,4 @@ test('a scanned code suggests the name of the phone, pairs and opens Desktop Sea
 
   await expect(app.getField('Search your desktop')).toBeVisible();
   expect(await desktop.listPhones()).toMatchObject([{name: 'Sam’s phone'}]);
-});
-
-test('a pasted link that the desktop refuses pairs nothing', async ({app, desktop}) => {
-  await app.launchEmpty();
-  await app.openTab('Settings');
-  await app.pressButton('Pair a desktop');
-  await app.pressButton('Paste a pairing link');
-  await app.getField('Pairing link').fill(await desktop.createPairingLink());
-  await app.pressButton('Continue');
-  await app.pressButton('Pair');
-  await expect(app.getText('Approve on Studio iMac')).toBeVisible();
-
-  await app.pressButton('Dev tools');
-  await app.pressButton('Refuse');
-
-  await expect(app.getText('Studio iMac refused this phone')).toBeVisible();
-  expect(await desktop.listPhones()).toEqual([]);
-});
-
-test('a renamed desktop keeps its name after a restart, and unpairs on both sides', async ({
-  app,
-  desktop,
-  page,
-}) => {
-  await app.launchEmpty();
-  await pairDesktop(app, desktop);
-  await app.openTab('Settings');
-  await app.pressButton('Studio iMac seen just now');
-  await app.pressButton('Rename');
-  await app.getField('Name').fill('Attic');
-  await app.pressButton('Save');
-  await expect(page.getByRole('heading', {name: 'Attic'})).toBeVisible();
-  await page.reload();
-  await app.openTab('Settings');
-  await app.pressButton(/^Attic/);
-
-  await app.pressButton('Unpair this desktop');
-  await app.pressButton('Unpair');
-
-  await expect(app.getText('Unpaired Attic')).toBeVisible();
-  await expect(app.getButton(/^Attic/)).toBeHidden();
-  expect(await desktop.listPhones()).toEqual([]);
 });

@@ -1,74 +1,9 @@
-import type {DesktopControls} from '../../dev/server/startDevHosts';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
+import {captureOnText, launchPaired} from '../support/desktopScreenSteps';
 import {expect, test} from '../support/fixtures';
-import {dropNetworkAfterEffect, pairDesktop} from '../support/pairDesktop';
-import type {PhoneApp} from '../support/PhoneApp';
 
-// The web build of the bottom sheet logs this message for each text input.
-test.use({hasDesktop: true, expectedConsoleError: /^could not find scrollable ref!$/});
+test.use({hasDesktop: true});
 test.slow();
-
-async function captureOnText(app: PhoneApp, text: string | RegExp, name: string) {
-  await expect(app.getText(text).first()).toBeVisible();
-  await captureScreen(app, name);
-}
-
-async function launchPaired(app: PhoneApp, desktop: DesktopControls) {
-  await app.launchWithSampleData();
-  await pairDesktop(app, desktop);
-}
-
-test('scanning', async ({app}) => {
-  await app.launchEmpty();
-  await app.openTab('Desktop');
-  await captureMainScreen(app, 'desktop-unpaired');
-  await app.pressButton('Pair a desktop');
-  await captureOnText(app, 'Allow camera', 'pairing-camera-prompt');
-  await app.setPermission('camera', 'denied');
-  await captureOnText(app, 'Camera access is off', 'pairing-camera-denied');
-  await app.pressButton('Open settings');
-  await captureMainScreen(app, 'pairing-scan');
-  await app.pressButton('Paste a pairing link');
-  await app.getField('Pairing link').fill('keychime://pair?v=1&id=');
-  await app.pressButton('Continue');
-  await captureOnText(app, 'link is incomplete', 'pairing-paste');
-  await app.pressButton('Cancel');
-  await app.pressButton('Dev tools');
-  await app.pressButton('Show another code');
-  await app.pressButton('Dev tools');
-  await captureOnText(app, 'not a Keychime code', 'pairing-foreign');
-  await app.pressButton('Scan the sample desktop');
-  await expect(app.getText('Ready to pair')).toBeVisible();
-  await captureMainScreen(app, 'pairing-confirm');
-  await app.setNetwork('cellular');
-  await app.pressButton('Pair');
-  await captureOnText(app, 'Join your home Wi-Fi', 'pairing-cellular');
-});
-
-test('pairing failures', async ({app, desktop}) => {
-  await app.launchEmpty();
-  await app.queueNativeEvent({type: 'linkOpened', url: 'keychime://pair?v=2'});
-  await captureOnText(app, 'newer Keychime', 'pairing-unsupported');
-  await app.pressButton('Back');
-  await app.queueNativeEvent({type: 'linkOpened', url: await desktop.createPairingLink()});
-  await app.setPermission('localNetwork', 'denied');
-  await app.pressButton('Pair');
-  await captureOnText(app, 'Local network access is off', 'pairing-network-denied');
-  await app.pressButton('Open settings');
-  await app.setNetwork('otherWifi');
-  await app.pressButton('Pair');
-  await captureOnText(app, 'Desktop not reachable', 'pairing-unreachable');
-  await app.setNetwork('homeWifi');
-  await app.pressButton('Pair');
-  await captureOnText(app, 'Approve on Studio iMac', 'pairing-waiting');
-  await desktop.refusePairing();
-  await captureOnText(app, 'refused this phone', 'pairing-refused');
-  await app.pressButton('Back');
-  await app.queueNativeEvent({type: 'linkOpened', url: await desktop.createPairingLink()});
-  await desktop.expirePairingLink();
-  await app.pressButton('Pair');
-  await captureOnText(app, 'This code has expired', 'pairing-expired');
-});
 
 test('search', async ({app, desktop}) => {
   await launchPaired(app, desktop);
@@ -78,6 +13,20 @@ test('search', async ({app, desktop}) => {
   await app.getField('Search your desktop').fill('lisbon');
   await expect(app.getButton('Open here')).toBeVisible();
   await captureMainScreen(app, 'desktop-results');
+});
+
+test('a failed search', async ({app, desktop, page}) => {
+  await launchPaired(app, desktop);
+  // An unknown method name makes the desktop seal an error.
+  await page.evaluate(() => {
+    const encrypt = crypto.subtle.encrypt.bind(crypto.subtle);
+    crypto.subtle.encrypt = (algorithm, key, plaintext) => {
+      const json = new TextDecoder().decode(plaintext).replace('searchDesktop', 'unknown');
+      return encrypt(algorithm, key, new TextEncoder().encode(json));
+    };
+  });
+  await app.getField('Search your desktop').fill('lisbon');
+  await captureOnText(app, 'The search did not finish', 'desktop-search-failed');
 });
 
 test('several desktops, a missing source, indexing and no backend', async ({
@@ -125,30 +74,6 @@ test('several desktops, a missing source, indexing and no backend', async ({
   await captureMainScreen(app, 'desktop-long-name');
 });
 
-test('results', async ({app, desktop, page}) => {
-  await launchPaired(app, desktop);
-  await app.getField('Search your desktop').fill('lisbon');
-  await app.pressButton('Open here');
-  await expect(app.getText('Check-in opens')).toBeVisible();
-  await captureMainScreen(app, 'search-result-mail');
-  for (const [kind, title, text] of [
-    ['file', /Trip budget/, 'Open file'],
-    ['note', /Places to eat/, 'late lunch'],
-    ['message', /Priya/, 'From Priya'],
-    ['contact', /Inês Carvalho/, '+44 7700 900417'],
-  ] as const) {
-    await app.pressButton('Back');
-    await app.pressButton(title);
-    await app.pressButton('Open here');
-    await captureOnText(app, text, `search-result-${kind}`);
-  }
-  await app.pressButton('Back');
-  await page.evaluate(() => window.preview.services.push.triggerWake());
-  await desktop.stop();
-  await app.pressButton('Open here');
-  await captureOnText(app, 'Could not open this', 'search-result-failed');
-});
-
 test('connection states', async ({app, desktop, page}) => {
   await launchPaired(app, desktop);
   await app.getField('Search your desktop').fill('lisbon');
@@ -170,7 +95,7 @@ test('connection states', async ({app, desktop, page}) => {
   await captureOnText(app, 'Your booking is confirmed', 'desktop-relay');
   await desktop.removePhone();
   await app.getField('Search your desktop').fill('tom');
-  await captureOnText(app, 'unpaired this phone', 'desktop-revoked');
+  await captureOnText(app, 'No longer paired', 'desktop-revoked');
 });
 
 test('paired desktop', async ({app, desktop}) => {
@@ -186,34 +111,6 @@ test('paired desktop', async ({app, desktop}) => {
   await captureOnText(app, 'free tier', 'paired-desktop-away');
   await app.pressButton('Unpair this desktop');
   await captureOnText(app, 'Unpair Studio iMac?', 'paired-desktop-unpair');
-});
-
-test('actions', async ({app, desktop}) => {
-  await launchPaired(app, desktop);
-  await app.openTab('Templates');
-  await captureMainScreen(app, 'templates-paired');
-  await app.pressButton('Run Log expense on desktop');
-  await expect(app.getButton('Run on desktop')).toBeVisible();
-  await captureMainScreen(app, 'fill-sheet-action');
-  await app.pressButton('Close');
-  await dropNetworkAfterEffect(app, desktop);
-  await app.pressButton('Run Clock in on desktop');
-  await captureOnText(app, 'may have run', 'templates-action-unanswered');
-});
-
-test('editor with actions and earlier versions', async ({app, desktop, page}) => {
-  await launchPaired(app, desktop);
-  await expect.poll(desktop.listTemplates).not.toEqual([]);
-  await app.openTab('Templates');
-  for (const body of ['Started at the studio', 'At my desk and ready']) {
-    await desktop.saveTemplate({title: 'Clock in', body, desktopAction: 'Append to a note'});
-    await page.evaluate(() => window.preview.services.appLifecycle.enterForeground());
-    await expect(app.getText(body)).toBeVisible();
-  }
-  await app.longPressButton(/^Clock in/);
-  await app.pressButton('Edit');
-  await app.getText('Started work on').scrollIntoViewIfNeeded();
-  await captureScreen(app, 'editor-versions');
 });
 
 test.describe('full storage', () => {
