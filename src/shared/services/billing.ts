@@ -1,6 +1,7 @@
+import type {BillingPeriod, StoreReceipt} from '@keychime/protocol';
 import type {Unsubscribe} from './subscription';
 
-export type BillingPeriod = 'month' | 'year';
+export type {BillingPeriod, StoreReceipt};
 
 export type Offer = {
   period: BillingPeriod;
@@ -9,9 +10,6 @@ export type Offer = {
   price: number;
   currencyCode: string;
 };
-
-/** `token` is the signed transaction of the App Store or the purchase token of Google Play. */
-export type StoreReceipt = {store: 'appStore' | 'googlePlay'; token: string};
 
 export type PurchaseResult =
   {status: 'purchased'; receipt: StoreReceipt} | {status: 'pending' | 'cancelled'};
