@@ -4,33 +4,20 @@ import {millisecondsInMinute} from 'date-fns/constants';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
-import {describeDesktopError, type PairedDesktop} from '../../../entities/desktop';
+import type {PairedDesktop} from '../../../entities/desktop';
 import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
 import {useNow, useRegionalSettings} from '../../../shared/lib';
-import {Banner, Chip, Spinner, useAnnouncement} from '../../../shared/ui';
+import {Spinner, useAnnouncement} from '../../../shared/ui';
 import {formatResultDate} from '../model/formatResultDate';
 import type {DesktopSearch} from '../model/useDesktopSearch';
 import {ResultRow} from './ResultRow';
 import {SearchBanners} from './SearchBanners';
+import {SearchFailureBanner} from './SearchFailureBanner';
 
-type Props = {desktop: PairedDesktop; search: DesktopSearch};
+type Props = {desktop: PairedDesktop; search: DesktopSearch; placeholder: ReactElement};
 
-function ListFooter({desktop, search}: Props) {
-  if (search.phase === 'failed') {
-    return (
-      <Banner
-        isError
-        title={t('desktop.search.failedTitle')}
-        message={describeDesktopError(search.error, desktop.name)}>
-        <Chip label={t('common.retry')} onPress={search.retrySearch} />
-      </Banner>
-    );
-  }
-  return search.phase === 'loadingMore' ? <Spinner /> : null;
-}
-
-export function ResultList({desktop, search, placeholder}: Props & {placeholder: ReactElement}) {
+export function ResultList({desktop, search, placeholder}: Props) {
   const {phase, results, nextCursor} = search;
   const now = useNow(millisecondsInMinute);
   const regionalSettings = useRegionalSettings();
@@ -51,6 +38,10 @@ export function ResultList({desktop, search, placeholder}: Props & {placeholder:
     }
   }, [phase]);
 
+  const failureBanner = phase === 'failed' && (
+    <SearchFailureBanner desktopName={desktop.name} search={search} />
+  );
+
   return (
     <FlatList
       ref={listRef}
@@ -65,9 +56,19 @@ export function ResultList({desktop, search, placeholder}: Props & {placeholder:
           onExpand={setExpandedId}
         />
       )}
-      ListHeaderComponent={<SearchBanners desktop={desktop} />}
+      ListHeaderComponent={
+        <>
+          <SearchBanners desktop={desktop} />
+          {results.length === 0 && failureBanner}
+        </>
+      }
       ListEmptyComponent={placeholder}
-      ListFooterComponent={<ListFooter desktop={desktop} search={search} />}
+      ListFooterComponent={
+        <>
+          {results.length > 0 && failureBanner}
+          {phase === 'loadingMore' && <Spinner />}
+        </>
+      }
       onEndReached={search.loadNextPage}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"

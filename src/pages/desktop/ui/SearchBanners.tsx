@@ -13,6 +13,10 @@ export function SearchBanners({desktop}: {desktop: PairedDesktop}) {
   const hasSyncFailed =
     syncStatus === 'storageFailed' || syncStatus === 'failed' || syncStatus === 'oversized';
 
+  function retrySync(): void {
+    dispatch(syncWithDesktop(desktop.id));
+  }
+
   return (
     <>
       <ConnectionBanner desktop={desktop} />
@@ -22,7 +26,7 @@ export function SearchBanners({desktop}: {desktop: PairedDesktop}) {
             isError
             title={t('desktop.sync.failedTitle')}
             message={t(`desktop.sync.statuses.${syncStatus}`)}>
-            <Chip label={t('common.retry')} onPress={() => dispatch(syncWithDesktop(desktop.id))} />
+            <Chip label={t('common.retry')} onPress={retrySync} />
           </Banner>
         </Stack>
       )}

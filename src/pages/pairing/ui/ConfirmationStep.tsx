@@ -45,6 +45,9 @@ export function ConfirmationStep({link, isExternalLink, onScanAgain, onPaired}: 
     onPaired,
   );
   const needsNewCode = failure === 'expired' || failure === 'used' || failure === 'refused';
+  const failureStatusKey = needsNewCode
+    ? 'desktop.pairing.needsNewCode'
+    : 'desktop.pairing.notPaired';
   const confirmPairing = () => (validName ? startPairing(validName) : setShowsNameError(true));
 
   if (isAwaitingApproval) {
@@ -58,6 +61,8 @@ export function ConfirmationStep({link, isExternalLink, onScanAgain, onPaired}: 
   }
   return (
     <Screen
+      // Remounting scrolls to the banner of a failure and closes the keyboard.
+      key={failure}
       title={t('desktop.pairing.title')}
       onBack={navigation.goBack}
       footer={
@@ -98,8 +103,8 @@ export function ConfirmationStep({link, isExternalLink, onScanAgain, onPaired}: 
           <ListRow
             leading={<IconCircle name="monitor" />}
             title={desktopName}
-            description={t(needsNewCode ? 'desktop.pairing.needsNewCode' : 'desktop.pairing.ready')}
-            trailing={<Icon name={needsNewCode ? 'close' : 'check'} />}
+            description={t(failure ? failureStatusKey : 'desktop.pairing.ready')}
+            trailing={<Icon name={failure ? 'close' : 'check'} />}
           />
           <TextField
             label={t('desktop.pairing.phoneName')}

@@ -148,6 +148,7 @@ export const desktop = {
       allow: 'Allow camera',
     },
     ready: 'Ready to pair',
+    notPaired: 'Not paired yet',
     needsNewCode: 'Needs a new code',
     linkTitle: 'Opened from a link',
     linkWarning: 'Pair only if this is your own desktop.',
