@@ -2,4 +2,6 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // zod uses `export * as`, which the React Native preset does not transform.
   plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  // Leaves the unused components of Paper out of a release.
+  env: {production: {plugins: ['react-native-paper/babel']}},
 };

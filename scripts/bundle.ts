@@ -44,9 +44,15 @@ function buildBundle(platform: string): void {
     throw new Error(`${bundlePath} contains development files: ${devSources.join(', ')}`);
   }
 
-  execFileSync(HERMES_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], {
-    stdio: 'inherit',
-  });
+  // The flags of both release builds, which move debug information into a source map.
+  const releaseFlags = ['-O', '-output-source-map'];
+  execFileSync(
+    HERMES_PATH,
+    [...releaseFlags, '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+    {
+      stdio: 'inherit',
+    },
+  );
   const byteCount = statSync(bytecodePath).size;
   if (byteCount > MAX_BYTECODE_BYTES) {
     throw new Error(`${bytecodePath} has ${byteCount} bytes; the limit is ${MAX_BYTECODE_BYTES}.`);

@@ -1,15 +1,15 @@
 import {useMemo, type ReactNode} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
-import {MD3DarkTheme, MD3LightTheme, ThemeProvider as PaperThemeProvider} from 'react-native-paper';
+import {ThemeProvider as PaperThemeProvider, useTheme, type MD3Theme} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
 import {getAppearance, isDarkColor, SCRIM_COLOR, type ThemeName} from '../../config';
 import type {ThemeColors} from '../../services';
 import {ThemeContext} from './themeContext';
 
-function createPaperTheme(colors: ThemeColors, isMotionReduced: boolean) {
-  const baseTheme = isDarkColor(colors.background) ? MD3DarkTheme : MD3LightTheme;
+function createPaperTheme(baseTheme: MD3Theme, colors: ThemeColors, isMotionReduced: boolean) {
   return {
     ...baseTheme,
+    dark: isDarkColor(colors.background),
     animation: {scale: isMotionReduced ? 0 : 1},
     colors: {
       ...baseTheme.colors,
@@ -23,11 +23,12 @@ function createPaperTheme(colors: ThemeColors, isMotionReduced: boolean) {
 
 export function ThemeProvider({themeName, children}: {themeName: ThemeName; children: ReactNode}) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const baseTheme = useTheme();
   const isMotionReduced = useReducedMotion();
   const colors = useMemo(() => getAppearance(themeName)[scheme], [scheme, themeName]);
   const paperTheme = useMemo(
-    () => createPaperTheme(colors, isMotionReduced),
-    [colors, isMotionReduced],
+    () => createPaperTheme(baseTheme, colors, isMotionReduced),
+    [baseTheme, colors, isMotionReduced],
   );
 
   return (
