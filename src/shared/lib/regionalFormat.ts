@@ -20,3 +20,16 @@ export function formatDate(
 ): string {
   return getDateTimeFormat(locale, {...options, timeZone: 'UTC'}).format(Date.parse(date));
 }
+
+/** Returns one part of the formatted wall-clock time `dateTime` (`yyyy-MM-ddTHH:mm:ss`). */
+export function formatDatePart(
+  dateTime: string,
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+  partType: Intl.DateTimeFormatPartTypes,
+): string | undefined {
+  const parts = getDateTimeFormat(locale, {...options, timeZone: 'UTC'}).formatToParts(
+    Date.parse(`${dateTime}Z`),
+  );
+  return parts.find(({type}) => type === partType)?.value;
+}

@@ -1,7 +1,14 @@
 import {DATE_PATTERN_TOKENS, DATE_STYLES, isValidDateFormat} from '@keychime/protocol';
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
-import {formatDate} from '../../../shared/lib';
+import {formatDate, formatDatePart} from '../../../shared/lib';
+
+/** Returns the name that a month has beside a day, which Slavic languages inflect. */
+function formatMonthName(dateTime: string, month: 'long' | 'short', locale: string): string {
+  const name = formatDatePart(dateTime, locale, {day: 'numeric', month}, 'month');
+  // In Japanese, for example, that part is only the number.
+  return name && !/^\d+$/.test(name) ? name : formatDate(dateTime.slice(0, 10), locale, {month});
+}
 
 function formatPattern(dateTime: string, pattern: string, locale: string): string {
   const date = parseISO(dateTime);
@@ -9,7 +16,7 @@ function formatPattern(dateTime: string, pattern: string, locale: string): strin
     // date-fns bundles only English names, so month and weekday names come from Intl.
     const width = token.length === 4 ? 'long' : 'short';
     if (token.startsWith('MMM')) {
-      return formatDate(dateTime.slice(0, 10), locale, {month: width});
+      return formatMonthName(dateTime, width, locale);
     }
     if (token.startsWith('E')) {
       return formatDate(dateTime.slice(0, 10), locale, {weekday: width});
