@@ -14,6 +14,7 @@ const ESM_PACKAGES = [
 ];
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {

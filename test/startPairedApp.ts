@@ -1,5 +1,5 @@
 import {LINK_PATH, parsePairingLink, type PairingLink} from '@keychime/protocol';
-import {cleanup, configure} from '@testing-library/react-native';
+import {cleanup} from '@testing-library/react-native';
 import type {DevDesktop} from '../dev/desktop/startDevDesktop';
 import {runBackgroundTask, type AppStore} from '../src/app';
 import {pairDesktop, probeDesktop, selectConnection} from '../src/entities/desktop';
@@ -9,9 +9,6 @@ import {trackResources} from './backend/trackResources';
 import {waitUntil} from './backend/waitUntil';
 import {startDevDesktop, startTestBackend} from './nodePrograms';
 import {createTestServices, startTestApp} from './renderApp';
-
-// These tests wait for real sockets, which a busy machine can delay beyond the default second.
-configure({asyncUtilTimeout: 15_000});
 
 const trackResource = trackResources();
 

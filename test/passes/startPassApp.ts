@@ -1,4 +1,4 @@
-import {act, configure, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {createMemoryStateStorage} from '../../dev/fakes/fakeState';
 import {createMemoryStorage} from '../../dev/fakes/storage';
 import {runBackgroundTask} from '../../src/app';
@@ -8,9 +8,6 @@ import {startTestBackend, type TestBackend} from '../backend';
 import {createMemoryRepository} from '../backend/createMemoryRepository';
 import {createTestServices, renderApp, startTestApp} from '../renderApp';
 import {createPassDesktop, type PassDesktop} from './createPassDesktop';
-
-// Encryption and real sockets can take longer than the default second on a busy machine.
-configure({asyncUtilTimeout: 15_000});
 
 const repository = createMemoryRepository();
 let backend: TestBackend;

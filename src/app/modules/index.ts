@@ -5,7 +5,7 @@ import {desktopModule, desktopReducers} from './desktop';
 import {keyboardModule, keyboardReducers} from './keyboard';
 import {passesModule, passesReducers} from './passes';
 import {templatesModule, templatesReducers} from './templates';
-import {transferModule, transferReducers} from './transfer';
+import {transferModule} from './transfer';
 
 export const appModules = [
   alarmsModule,
@@ -23,7 +23,6 @@ export const rootReducer = combineReducers({
   ...keyboardReducers,
   ...passesReducers,
   ...templatesReducers,
-  ...transferReducers,
 });
 
 declare global {

@@ -2,8 +2,6 @@ import {logError} from '../../shared/lib';
 import {runAutomationRequests} from '../entry/runAutomationRequests';
 import type {AppModule} from './AppModule';
 
-export const transferReducers = {};
-
 export const transferModule: AppModule = {
   startListeners:
     () =>
