@@ -11,6 +11,7 @@ import {
   Stack,
   Text,
   useAnnouncement,
+  type IconName,
   type IllustrationName,
 } from '../../../shared/ui';
 
@@ -19,6 +20,7 @@ export type StepProps = {stepNumber: number; stepCount: number; onNext(): void};
 type Props = StepProps & {
   illustration?: IllustrationName;
   text: {title: string; message: string; note?: string};
+  noteIcon?: IconName;
   continueLabel?: string;
   onContinue(): void;
   children?: ReactNode;
@@ -30,6 +32,7 @@ export function OnboardingStep({
   onNext,
   illustration,
   text,
+  noteIcon = 'lock',
   continueLabel = t('onboarding.continue'),
   onContinue,
   children,
@@ -64,7 +67,7 @@ export function OnboardingStep({
           <Text>{text.message}</Text>
         </Stack>
         {children}
-        {text.note && <Notice icon="lock" text={text.note} />}
+        {text.note && <Notice icon={noteIcon} text={text.note} />}
       </Stack>
     </Screen>
   );

@@ -81,6 +81,7 @@ export function AlarmsStep(props: StepProps) {
     <OnboardingStep
       {...props}
       illustration="interface-essential-notification-alert"
+      noteIcon="pause"
       text={t('onboarding.alarms', {returnObjects: true})}
       onContinue={requestPermissions}
     />
