@@ -11,6 +11,7 @@ import {createEnvelopeHandler} from './link/createEnvelopeHandler';
 import {createMethodHandlers} from './link/createMethodHandlers';
 import {createRequestHandler} from './link/createRequestHandler';
 import {startLinkServer} from './link/startLinkServer';
+import {trackEnvelopes} from './link/trackEnvelopes';
 import {openPassStore} from './passes';
 import {openSearchService, type IndexStatus} from './search';
 import {openState} from './state/openState';
@@ -66,8 +67,11 @@ async function startServices(options: DaemonOptions, cleanups: (() => unknown)[]
   const actions = createActions(config, effects);
   const handlers = createMethodHandlers({...options, state, search, passes, actions, getStatus});
   const handleRequest = createRequestHandler({state, handlers, getNow, logMessage});
-  const handleEnvelope = createEnvelopeHandler({...options, state, handleRequest, getStatus});
-  cleanups.push(() => state.requestLog.waitUntilIdle());
+  const {handleEnvelope, waitUntilIdle} = trackEnvelopes(
+    createEnvelopeHandler({...options, state, handleRequest, getStatus}),
+  );
+  // Cleanups run in reverse: the transports close, pending requests settle, the databases close.
+  cleanups.push(waitUntilIdle);
 
   const linkServer = await startLinkServer(config.network, handleEnvelope);
   cleanups.push(linkServer.close);

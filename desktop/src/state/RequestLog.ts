@@ -44,8 +44,4 @@ export class RequestLog {
     }
     return reply;
   }
-
-  async waitUntilIdle(): Promise<void> {
-    await Promise.allSettled(this.runningRequests.values());
-  }
 }
