@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {openDesktopTab} from '../../../../test/desktopScreenActions';
+import {openDesktopTab, waitUntilIdle} from '../../../../test/desktopScreenActions';
 import {startWithDesktop} from '../../../../test/passes/startPassApp';
 import {enterText, pressControl} from '../../../../test/screenActions';
 import {
@@ -66,6 +66,7 @@ it('completes on retry a sync that failed with full storage', async () => {
   await app.desktop.saveTemplate({title: 'Directions', body: 'Use the side door'});
   app.services.storageCondition.setValue('full');
   await act(() => app.services.appLifecycle.enterForeground());
+  await waitUntilIdle(app);
   await screen.findByText('Templates are not in sync');
   app.services.storageCondition.setValue('working');
 
@@ -73,4 +74,5 @@ it('completes on retry a sync that failed with full storage', async () => {
 
   await pressControl('Templates', 'tab');
   expect(await screen.findByText('Use the side door')).toBeVisible();
+  await waitUntilIdle(app);
 });
