@@ -31,7 +31,7 @@ test('a subscription bought away from home searches through the relay', async ({
   page,
 }) => {
   await desktop.activatePaidTier();
-  await app.launchEmpty();
+  await app.launchEmptyApp();
   await pairDesktop(app, desktop);
   await subscribeAwayFromHome(app);
   const relayResponse = page.waitForResponse(`**/backend/relay/${desktop.desktopId}`);

@@ -7,7 +7,7 @@ test('a scanned code suggests the name of the phone, pairs and opens Desktop Sea
   app,
   desktop,
 }) => {
-  await app.launchEmpty();
+  await app.launchEmptyApp();
   await disableDirectTimeouts(app);
   await app.openTab('Desktop');
   await app.pressButton('Pair a desktop');

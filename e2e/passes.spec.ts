@@ -1,20 +1,25 @@
 import {expect, test} from './support/fixtures';
-import {enableInstantMode, getPassItems, openPasses, wakeUntilVisible} from './support/passSteps';
+import {
+  enableInstantMode,
+  getPassItems,
+  openPasses,
+  sendWakeUpsUntilVisible,
+} from './support/passSteps';
 
 test.use({hasDesktop: true});
 
 test('acceptance 10: an eleventh pass replaces the oldest of ten', async ({app, desktop}) => {
   await openPasses(app, desktop);
   await desktop.deliverPass('eventTicket');
-  await wakeUntilVisible(app, 'Night at the Opera');
+  await sendWakeUpsUntilVisible(app, 'Night at the Opera');
   await Promise.all(Array.from({length: 9}, () => desktop.deliverPass('boardingPass')));
-  await wakeUntilVisible(app, 'Recent · 10 of 10');
+  await sendWakeUpsUntilVisible(app, 'Recent · 10 of 10');
   await expect(getPassItems(app).last()).toContainText('Night at the Opera');
 
   await desktop.deliverPass('eventTicket');
 
   // Only the newest pass shows its organisation.
-  await wakeUntilVisible(app, 'Harbourside Theatre');
+  await sendWakeUpsUntilVisible(app, 'Harbourside Theatre');
   await expect(getPassItems(app)).toHaveText([
     /Night at the Opera/,
     ...Array(9).fill(/Bristol to Lisbon/),
@@ -42,7 +47,7 @@ test('a stored pass reaches the wallet after a restart with the desktop off', as
 }) => {
   await openPasses(app, desktop);
   await desktop.deliverPass('boardingPass');
-  await wakeUntilVisible(app, 'Bristol to Lisbon');
+  await sendWakeUpsUntilVisible(app, 'Bristol to Lisbon');
   await desktop.stop();
   await page.reload();
   await app.queueNativeEvent({type: 'linkOpened', url: 'keychime://passes'});

@@ -8,7 +8,7 @@ test.use({hasDesktop: true});
 
 test.beforeEach(async ({app, desktop}) => {
   await desktop.saveTemplate({title: 'Directions', body: 'Second floor'});
-  await app.launchEmpty();
+  await app.launchEmptyApp();
   await pairDesktop(app, desktop);
   await app.openTab('Templates');
   await expect(app.getText('Second floor')).toBeVisible();

@@ -31,7 +31,7 @@ test('acceptance 1: a fresh install shows the empty state and the create button'
 });
 
 test('acceptance 2: a token without a blank shows an error and saves nothing', async ({app}) => {
-  await app.launchEmpty();
+  await app.launchEmptyApp();
   await app.pressButton('Create your first template');
   await app.getField('Title').fill('Trip');
   await app.getField('Message').fill('See you in {{city}}');
@@ -45,7 +45,7 @@ test('acceptance 2: a token without a blank shows an error and saves nothing', a
 });
 
 test('acceptance 3: a userName blank is prefilled with the name from Settings', async ({app}) => {
-  await app.launchEmpty();
+  await app.launchEmptyApp();
   await app.openTab('Settings');
   await app.pressButton(/^Name/);
   await app.getField('Name').fill('Sam');

@@ -21,7 +21,7 @@ test('acceptance 12: a template sent nearby shows its blanks on the receiving ph
 }) => {
   const receiver = new PhoneApp(await browser.newPage());
   await sender.launchWithSampleData();
-  await receiver.launchEmpty();
+  await receiver.launchEmptyApp();
   await expect(receiver.getButton('Create your first template')).toBeVisible();
   await connectNearby(sender, receiver);
 
@@ -58,7 +58,7 @@ test('a URL shared at cold start is prefilled once', async ({app}) => {
 });
 
 test('a shared URL with no matching template fills a newly created one', async ({app}) => {
-  await app.launchEmpty();
+  await app.launchEmptyApp();
   await app.queueNativeEvent({type: 'contentShared', content: {text: SHARED_URL}});
 
   await app.pressButton('Create a template');
@@ -74,7 +74,7 @@ test('an exported file restores the library on a fresh install', async ({app, br
   const download = app.page.waitForEvent('download');
   await app.pressButton('Export all');
   const freshApp = new PhoneApp(await browser.newPage());
-  await freshApp.launchEmpty();
+  await freshApp.launchEmptyApp();
   await freshApp.pressButton('Import from another app');
 
   const fileChooser = freshApp.page.waitForEvent('filechooser');

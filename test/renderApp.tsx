@@ -22,7 +22,7 @@ const views: PlatformViews = {
   ),
 };
 
-/** Returns a fresh phone with no backend, whose clock stands at 09:00 UTC on 11 January 2027. */
+/** Returns a fresh phone with no backend, whose clock is fixed at 09:00 UTC on 11 January 2027. */
 export function createTestServices(options: Partial<FakeServicesOptions> = {}): FakeServices {
   return createFakeServices({
     stateStorage: createMemoryStateStorage(),

@@ -49,7 +49,7 @@ export type TestPhone = Awaited<ReturnType<typeof startTestPhone>>;
 export function parseValidLink(text: string): PairingLink {
   const parsedLink = parsePairingLink(text);
   if (parsedLink.status !== 'valid') {
-    throw new Error(`The link has status "${parsedLink.status}"`);
+    throw new Error(`Cannot parse the pairing link: status "${parsedLink.status}"`);
   }
   return parsedLink.link;
 }

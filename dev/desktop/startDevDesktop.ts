@@ -36,7 +36,7 @@ function createDraft(fields: DraftFields): TemplateDraft {
   };
 }
 
-/** Stands in for the user at the `pair` command. It acts on the latest link. */
+/** Simulates the user of the `pair` command. It acts on the latest link. */
 function createPairingControls(getControl: () => Daemon['control']) {
   let secret = '';
   let isAutoApproved = false;

@@ -15,12 +15,12 @@ export function createMemoryStorage(): KeyValueStorage {
 
 export type StorageCondition = 'working' | 'full' | 'unreadable';
 
-/** Returns a view of `storage` that fails as `condition` says. */
+/** Returns a view of `storage` that fails according to `condition`. */
 export function injectStorageFaults(
   storage: KeyValueStorage,
   condition: FakeState<StorageCondition>,
 ): KeyValueStorage {
-  function throwIf(failingCondition: StorageCondition) {
+  function throwOnCondition(failingCondition: StorageCondition) {
     if (condition.getValue() === failingCondition) {
       throw new Error(`The fake storage is ${failingCondition}.`);
     }
@@ -28,11 +28,11 @@ export function injectStorageFaults(
   return {
     getAllKeys: () => storage.getAllKeys(),
     async getMany(keys) {
-      throwIf('unreadable');
+      throwOnCondition('unreadable');
       return storage.getMany(keys);
     },
     async setMany(entries) {
-      throwIf('full');
+      throwOnCondition('full');
       return storage.setMany(entries);
     },
     removeMany: keys => storage.removeMany(keys),

@@ -34,7 +34,7 @@ async function ringAlarmAt(app: PhoneApp, time: string) {
   await expect(app.getButton('Stop')).toBeVisible();
 }
 
-test('alarm settings and the alarm list', async ({app}) => {
+test('shows the alarm settings and the alarm list for a calendar with events', async ({app}) => {
   await openSampleAlarms(app);
   await app.pressButton('Alarm setup');
   await app.pressButton('Add an early alarm');
@@ -52,7 +52,7 @@ test('alarm settings and the alarm list', async ({app}) => {
   await captureMainScreen(app, 'alarms-list');
 });
 
-test('pauses', async ({app}) => {
+test('shows the paused states after one event and then all alarms are paused', async ({app}) => {
   await openSampleAlarms(app);
   await app.pressButton(/Design review Rings/);
   await captureWithText(app, 'Pause this event', 'alarms-event-menu');
@@ -63,8 +63,8 @@ test('pauses', async ({app}) => {
   await captureWithText(app, 'All alarms paused', 'alarms-all-paused');
 });
 
-test('permission states', async ({app}) => {
-  await app.launchEmpty();
+test('shows the permission prompts while permissions are undetermined or denied', async ({app}) => {
+  await app.launchEmptyApp();
   await app.openTab('Alarms');
   await captureWithText(app, 'Allow calendar access', 'alarms-permission-undetermined');
   await app.setPermission('calendar', 'denied');
@@ -75,7 +75,10 @@ test('permission states', async ({app}) => {
   await captureWithText(app, '3 things to fix', 'alarm-diagnostics-problems');
 });
 
-test('empty states', async ({app, page}) => {
+test('shows an empty state without events, a selected calendar or any calendar', async ({
+  app,
+  page,
+}) => {
   await openAlarms(app, '13:32');
   await captureScreen(app, 'alarms-empty');
   await app.pressButton('Agenda');
@@ -90,7 +93,10 @@ test('empty states', async ({app, page}) => {
   await captureWithText(app, 'No calendars on this phone', 'alarms-no-calendars');
 });
 
-test('the calendar picker and a revoked permission', async ({app, page}) => {
+test('shows the calendar states when the permission or the calendar list changes', async ({
+  app,
+  page,
+}) => {
   await openSampleAlarms(app);
   await app.setPermission('calendar', 'denied');
   await captureWithText(app, 'Calendar access is off', 'alarms-permission-revoked');
@@ -105,7 +111,10 @@ test('the calendar picker and a revoked permission', async ({app, page}) => {
 test.describe('failures', () => {
   test.use({expectedConsoleError: /The fake (calendar|system|storage)/});
 
-  test('a calendar read that blocks and then fails', async ({app, page}) => {
+  test('shows the loading and error states when a calendar read blocks and then fails', async ({
+    app,
+    page,
+  }) => {
     await openSampleAlarms(app);
     await page.evaluate(() => window.preview.services.calendar.condition.setValue('blocked'));
     await app.pressButton('Agenda');
@@ -119,7 +128,10 @@ test.describe('failures', () => {
     await captureCalendarPicker(app, 'Could not read your calendars', 'error');
   });
 
-  test('warnings', async ({app, page}) => {
+  test('shows a warning for a new calendar, a silencing setting and each failure', async ({
+    app,
+    page,
+  }) => {
     await openSampleAlarms(app);
     await addCalendar(app, createCalendar('choir', 'Choir'));
     await captureWithText(app, 'New calendar', 'alarms-new-calendar');
@@ -138,7 +150,7 @@ test.describe('failures', () => {
   });
 });
 
-test('the limit of 64 alarms', async ({app}) => {
+test('shows the end of the plan when the limit of 64 alarms is reached', async ({app}) => {
   await openAlarms(app, '13:32');
   const {startAt} = getTimeRange('14:00', '15:00');
   await putEvents(
@@ -152,7 +164,9 @@ test('the limit of 64 alarms', async ({app}) => {
   await captureWithText(app, 'Alarms are set up to', 'alarms-limit');
 });
 
-test('an early alarm, Running late and diagnostics', async ({app}) => {
+test('shows Alarm Ringing, Running late and diagnostics when an early alarm rings', async ({
+  app,
+}) => {
   await openSampleAlarms(app);
   await ringAlarmAt(app, '13:50:18');
   await captureMainScreen(app, 'alarm-ringing-early');
@@ -168,7 +182,10 @@ test('an early alarm, Running late and diagnostics', async ({app}) => {
   await captureWithText(app, 'Your alarms work', 'alarm-ringing-test');
 });
 
-test('several events on a 12-hour clock', async ({app, page}) => {
+test('shows the list and the ringing screen for several events on a 12-hour clock', async ({
+  app,
+  page,
+}) => {
   await openAlarms(app, '13:57');
   await page.evaluate(() => {
     const {device, appLifecycle} = window.preview.services;
@@ -187,7 +204,7 @@ test('several events on a 12-hour clock', async ({app, page}) => {
   await captureWithText(app, 'No message to send yet', 'running-late-empty');
 });
 
-test('agenda', async ({app, page}) => {
+test('shows the agenda for a day with events', async ({app, page}) => {
   await openSampleAlarms(app);
   await app.pressButton('Agenda');
   await page.getByRole('radio', {name: 'Tuesday 12 January'}).click();

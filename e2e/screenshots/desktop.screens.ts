@@ -1,12 +1,12 @@
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
-import {captureOnText, launchPaired} from '../support/desktopScreenSteps';
+import {captureOnText, launchPairedApp} from '../support/desktopScreenSteps';
 import {expect, test} from '../support/fixtures';
 
 test.use({hasDesktop: true});
 test.slow();
 
-test('search', async ({app, desktop}) => {
-  await launchPaired(app, desktop);
+test('shows the idle, empty and result states as the query changes', async ({app, desktop}) => {
+  await launchPairedApp(app, desktop);
   await captureScreen(app, 'desktop-idle');
   await app.getField('Search your desktop').fill('zanzibar');
   await captureOnText(app, 'Nothing found', 'desktop-no-results');
@@ -15,8 +15,8 @@ test('search', async ({app, desktop}) => {
   await captureMainScreen(app, 'desktop-results');
 });
 
-test('a failed search', async ({app, desktop, page}) => {
-  await launchPaired(app, desktop);
+test('shows an error banner when a search fails', async ({app, desktop, page}) => {
+  await launchPairedApp(app, desktop);
   // An unknown method name makes the desktop seal an error.
   await page.evaluate(() => {
     const encrypt = crypto.subtle.encrypt.bind(crypto.subtle);
@@ -29,7 +29,7 @@ test('a failed search', async ({app, desktop, page}) => {
   await captureOnText(app, 'The search did not finish', 'desktop-search-failed');
 });
 
-test('several desktops, a missing source, indexing and no backend', async ({
+test('shows the states for several desktops, a missing source, indexing and no backend', async ({
   app,
   desktop,
   page,
@@ -41,7 +41,7 @@ test('several desktops, a missing source, indexing and no backend', async ({
         window.preview.store.dispatch({type: 'desktopConnections/connectionChanged', payload}),
       {desktopId, ...fields},
     );
-  await launchPaired(app, desktop);
+  await launchPairedApp(app, desktop);
   // The sample desktop cannot produce these states, so they are set in the store.
   await page.evaluate(async () => {
     const {store, services} = window.preview;
@@ -74,8 +74,12 @@ test('several desktops, a missing source, indexing and no backend', async ({
   await captureMainScreen(app, 'desktop-long-name');
 });
 
-test('connection states', async ({app, desktop, page}) => {
-  await launchPaired(app, desktop);
+test('shows each connection status as the network, tier and pairing change', async ({
+  app,
+  desktop,
+  page,
+}) => {
+  await launchPairedApp(app, desktop);
   await app.getField('Search your desktop').fill('lisbon');
   await app.setPermission('localNetwork', 'denied');
   await captureOnText(app, 'Local network access is off', 'desktop-network-denied');
@@ -98,8 +102,8 @@ test('connection states', async ({app, desktop, page}) => {
   await captureOnText(app, 'No longer paired', 'desktop-revoked');
 });
 
-test('paired desktop', async ({app, desktop}) => {
-  await launchPaired(app, desktop);
+test('shows the settings and dialogs of a paired desktop', async ({app, desktop}) => {
+  await launchPairedApp(app, desktop);
   await app.openTab('Settings');
   await captureScreen(app, 'settings-paired');
   await app.pressButton(/^Studio iMac/);
@@ -116,8 +120,8 @@ test('paired desktop', async ({app, desktop}) => {
 test.describe('full storage', () => {
   test.use({expectedConsoleError: /Could not store the received templates|storage is full/});
 
-  test('sync failure', async ({app, desktop, page}) => {
-    await launchPaired(app, desktop);
+  test('shows an error banner when a sync cannot be stored', async ({app, desktop, page}) => {
+    await launchPairedApp(app, desktop);
     await page.evaluate(() => window.preview.services.storageCondition.setValue('full'));
     await desktop.saveTemplate({title: 'Directions', body: 'Second floor'});
     await page.evaluate(() => window.preview.services.appLifecycle.enterForeground());

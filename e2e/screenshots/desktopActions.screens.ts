@@ -1,6 +1,6 @@
 import type {DesktopControls} from '../../dev/server/startDevHosts';
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
-import {captureOnText, launchPaired} from '../support/desktopScreenSteps';
+import {captureOnText, launchPairedApp} from '../support/desktopScreenSteps';
 import {expect, test} from '../support/fixtures';
 import type {PhoneApp} from '../support/PhoneApp';
 
@@ -20,8 +20,11 @@ async function dropNetworkAfterEffect(app: PhoneApp, desktop: DesktopControls) {
   });
 }
 
-test('actions', async ({app, desktop}) => {
-  await launchPaired(app, desktop);
+test('shows the action controls after pairing, and the retry dialog after a lost reply', async ({
+  app,
+  desktop,
+}) => {
+  await launchPairedApp(app, desktop);
   await app.openTab('Templates');
   await captureMainScreen(app, 'templates-paired');
   await app.pressButton('Run Log expense on desktop');
@@ -33,8 +36,12 @@ test('actions', async ({app, desktop}) => {
   await captureOnText(app, 'may have run', 'templates-action-unanswered');
 });
 
-test('editor with actions and earlier versions', async ({app, desktop, page}) => {
-  await launchPaired(app, desktop);
+test('shows the editor sections for a template with an action and earlier versions', async ({
+  app,
+  desktop,
+  page,
+}) => {
+  await launchPairedApp(app, desktop);
   await expect.poll(desktop.listTemplates).not.toEqual([]);
   await app.openTab('Templates');
   for (const body of ['Started at the studio', 'At my desk and ready']) {

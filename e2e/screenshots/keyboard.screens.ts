@@ -9,7 +9,7 @@ async function openDisabledKeyboardScreen(app: PhoneApp) {
   await expect(app.getText('The keyboard is off')).toBeVisible();
 }
 
-test('keyboard on Android', async ({app}) => {
+test('shows the Android page before and after the keyboard is enabled', async ({app}) => {
   await app.launchWithSampleData();
   await openDisabledKeyboardScreen(app);
   await captureScreen(app, 'keyboard-disabled');
@@ -19,8 +19,8 @@ test('keyboard on Android', async ({app}) => {
   await captureMainScreen(app, 'keyboard-enabled');
 });
 
-test('keyboard on iOS', async ({app}) => {
-  await app.launchEmpty();
+test('shows the iOS steps while the keyboard is disabled', async ({app}) => {
+  await app.launchEmptyApp();
   await app.page.evaluate(() => window.preview.services.device.platformState.setValue('ios'));
   await openDisabledKeyboardScreen(app);
   await captureScreen(app, 'keyboard-disabled-ios');

@@ -7,8 +7,11 @@ import {openSettingsPage} from '../support/transferSteps';
 test.describe('with a desktop', () => {
   test.use({hasDesktop: true});
 
-  test('a purchase', async ({app, desktop}) => {
-    await app.launchEmpty();
+  test('shows the offers, the unverified state and the active state during a purchase', async ({
+    app,
+    desktop,
+  }) => {
+    await app.launchEmptyApp();
     await pairDesktop(app, desktop);
     await openSettingsPage(app, /^Paid tier/);
     await expect(app.getText('Paired with')).toBeHidden();
@@ -27,8 +30,8 @@ test.describe('with a desktop', () => {
   });
 });
 
-test('a store that fails', async ({app}) => {
-  await app.launchEmpty();
+test('shows the loading, slow and error states for a slow or unavailable store', async ({app}) => {
+  await app.launchEmptyApp();
   await setStoreOutcome(app, 'slow');
   await openSettingsPage(app, /^Paid tier/);
   await captureScreen(app, 'paid-tier-loading');
@@ -38,8 +41,8 @@ test('a store that fails', async ({app}) => {
   await captureScreen(app, 'paid-tier-store-unavailable');
 });
 
-test('a purchase that does not complete', async ({app}) => {
-  await app.launchEmpty();
+test('shows the outcome when a purchase or a restore does not complete', async ({app}) => {
+  await app.launchEmptyApp();
   await openSettingsPage(app, /^Paid tier/);
   for (const outcome of ['pending', 'cancelled', 'refused'] as const) {
     await setStoreOutcome(app, outcome);
@@ -54,8 +57,8 @@ test('a purchase that does not complete', async ({app}) => {
   await captureScreen(app, 'paid-tier-rejected');
 });
 
-test('a build without a backend', async ({app, page}) => {
-  await app.launchEmpty();
+test('shows the unavailable state in a build without a backend', async ({app, page}) => {
+  await app.launchEmptyApp();
   await page.evaluate(() => (window.preview.services.http.backendUrl = null));
   await openSettingsPage(app, /^Paid tier/);
   await captureScreen(app, 'paid-tier-no-backend');

@@ -12,8 +12,8 @@ import {expect, test} from '../support/fixtures';
 test.use({hasDesktop: true});
 test.slow();
 
-test('scanning', async ({app, page}) => {
-  await app.launchEmpty();
+test('shows the pairing step for each camera state and link', async ({app, page}) => {
+  await app.launchEmptyApp();
   await app.openTab('Desktop');
   await captureMainScreen(app, 'desktop-unpaired');
   await app.pressButton('Pair a desktop');
@@ -43,8 +43,8 @@ test('scanning', async ({app, page}) => {
   await captureOnText(app, 'Join your home Wi-Fi', 'pairing-cellular');
 });
 
-test('pairing failures', async ({app, desktop}) => {
-  await app.launchEmpty();
+test('shows the cause when pairing is pending or fails', async ({app, desktop}) => {
+  await app.launchEmptyApp();
   await app.queueNativeEvent({type: 'linkOpened', url: 'keychime://pair?v=2'});
   await captureOnText(app, 'newer Keychime', 'pairing-unsupported');
   await app.pressButton('Back');
@@ -68,7 +68,7 @@ test('pairing failures', async ({app, desktop}) => {
   await captureOnText(app, 'This code has expired', 'pairing-expired');
 });
 
-test('a used code', async ({app, desktop}) => {
+test('shows an error for an external link whose code is already used', async ({app, desktop}) => {
   const url = await desktop.createPairingLink();
   const parsedLink = parsePairingLink(url);
   assert(parsedLink.status === 'valid');
@@ -77,7 +77,7 @@ test('a used code', async ({app, desktop}) => {
     {publicKey: (await generateKeyPair()).publicKey, name: 'Another phone'},
     createDirectTransport({fetch, address: `${desktop.host}:${desktop.port}`}),
   );
-  await app.launchEmpty();
+  await app.launchEmptyApp();
   await app.queueNativeEvent({type: 'linkOpened', url});
   await captureOnText(app, 'Opened from a link', 'pairing-external-link');
   await app.pressButton('Pair');

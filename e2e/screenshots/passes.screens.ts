@@ -1,6 +1,11 @@
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
-import {enableInstantMode, getPassItems, openPasses, wakeUntilVisible} from '../support/passSteps';
+import {
+  enableInstantMode,
+  getPassItems,
+  openPasses,
+  sendWakeUpsUntilVisible,
+} from '../support/passSteps';
 import type {PhoneApp} from '../support/PhoneApp';
 
 /** The dev desktop has no control for its version, so this edits the phone's record of it. */
@@ -19,8 +24,8 @@ function setDesktopVersion({page}: PhoneApp, version: string) {
   );
 }
 
-test('passes without a desktop', async ({app}) => {
-  await app.launchEmpty();
+test('shows the pairing prompt without a desktop', async ({app}) => {
+  await app.launchEmptyApp();
   await app.queueNativeEvent({type: 'linkOpened', url: 'keychime://passes'});
   await expect(app.getText('From inbox to wallet')).toBeVisible();
   await captureScreen(app, 'passes-unpaired');
@@ -29,7 +34,7 @@ test('passes without a desktop', async ({app}) => {
 test.describe('with a desktop', () => {
   test.use({hasDesktop: true, expectedConsoleError: /fake storage is full/});
 
-  test('recent passes', async ({app, desktop, page}) => {
+  test('shows the pass list before and after passes arrive', async ({app, desktop, page}) => {
     await openPasses(app, desktop);
     await captureScreen(app, 'passes-empty');
     await enableInstantMode(app);
@@ -48,10 +53,10 @@ test.describe('with a desktop', () => {
     await captureScreen(app, 'passes-no-wallet');
   });
 
-  test('passes that cannot arrive', async ({app, desktop, page}) => {
+  test('shows the cause when passes cannot be delivered', async ({app, desktop, page}) => {
     await openPasses(app, desktop);
     await desktop.deliverPass('boardingPass');
-    await wakeUntilVisible(app, 'Bristol to Lisbon');
+    await sendWakeUpsUntilVisible(app, 'Bristol to Lisbon');
     await app.setNetwork('cellular');
     await captureScreen(app, 'passes-away');
     await app.setNetwork('offline');
@@ -65,7 +70,7 @@ test.describe('with a desktop', () => {
 
     await page.evaluate(() => window.preview.services.storageCondition.setValue('full'));
     await desktop.deliverPass('eventTicket');
-    await wakeUntilVisible(app, 'Could not save a pass');
+    await sendWakeUpsUntilVisible(app, 'Could not save a pass');
     await captureScreen(app, 'passes-storage-full');
     await setDesktopVersion(app, '0.9.0');
     await captureScreen(app, 'passes-outdated');

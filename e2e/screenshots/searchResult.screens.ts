@@ -1,7 +1,7 @@
 import {FILE_CHUNK_BYTES, MAX_DOWNLOAD_BYTES} from '@keychime/protocol';
 import type {DesktopControls} from '../../dev/server/startDevHosts';
 import {captureMainScreen} from '../support/captureScreen';
-import {captureOnText, launchPaired} from '../support/desktopScreenSteps';
+import {captureOnText, launchPairedApp} from '../support/desktopScreenSteps';
 import {expect, test} from '../support/fixtures';
 import type {PhoneApp} from '../support/PhoneApp';
 
@@ -17,12 +17,16 @@ async function searchForNewFile(
   const {itemCount} = await desktop.getStatus();
   await desktop.addDocument(fileName, byteCount);
   await expect.poll(desktop.getStatus).toMatchObject({itemCount: itemCount + 1, indexing: null});
-  await launchPaired(app, desktop);
+  await launchPairedApp(app, desktop);
   await app.getField('Search your desktop').fill(fileName);
 }
 
-test('results', async ({app, desktop, page}) => {
-  await launchPaired(app, desktop);
+test('shows the detail of each result kind, and an error when loading fails', async ({
+  app,
+  desktop,
+  page,
+}) => {
+  await launchPairedApp(app, desktop);
   await app.getField('Search your desktop').fill('lisbon');
   await app.pressButton('Open here');
   await expect(app.getText('Check-in opens')).toBeVisible();
@@ -45,19 +49,23 @@ test('results', async ({app, desktop, page}) => {
   await captureOnText(app, 'Could not open this', 'search-result-failed');
 });
 
-test('a file that is only revealed', async ({app, desktop}) => {
+test('shows a notice when a file is revealed instead of opened', async ({app, desktop}) => {
   await searchForNewFile(app, desktop, 'Installer.exe', 1000);
   await app.pressButton('Open on desktop');
   await captureOnText(app, 'For safety', 'desktop-only-revealed');
 });
 
-test('an oversized file', async ({app, desktop}) => {
+test('shows the size limit for a file above 50 MB', async ({app, desktop}) => {
   await searchForNewFile(app, desktop, 'Showreel.mov', MAX_DOWNLOAD_BYTES + 5 * FILE_CHUNK_BYTES);
   await app.pressButton('Open here');
   await captureOnText(app, 'over 50 MB', 'search-result-oversized');
 });
 
-test('a download in progress', async ({app, desktop, page}) => {
+test('shows the progress of a download, and Open file after it is cancelled', async ({
+  app,
+  desktop,
+  page,
+}) => {
   await searchForNewFile(app, desktop, 'Poster.png', 5 * FILE_CHUNK_BYTES);
   let chunkCount = 0;
   await page.route('**/desktop/link', async route => {

@@ -1,7 +1,7 @@
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 
-test('onboarding', async ({app}) => {
+test('shows each onboarding step on a fresh install', async ({app}) => {
   await app.launchFreshInstall();
   await captureMainScreen(app, 'onboarding-name');
   for (const stepName of ['calendar', 'calendar-choice', 'alarms', 'keyboard']) {
@@ -12,7 +12,7 @@ test('onboarding', async ({app}) => {
   await captureScreen(app, 'onboarding-keyboard-enabled');
 });
 
-test('settings', async ({app}) => {
+test('shows the settings list and the page of each selected row', async ({app}) => {
   await app.launchWithSampleData();
   await app.openTab('Settings');
   await captureMainScreen(app, 'settings-list');
@@ -31,7 +31,9 @@ test('settings', async ({app}) => {
 test.describe('storage faults', () => {
   test.use({expectedConsoleError: /fake storage/});
 
-  test('damaged and unreadable storage', async ({app}) => {
+  test('shows a banner for damaged storage and a failure screen for unreadable storage', async ({
+    app,
+  }) => {
     await app.launchWithSampleData();
     await app.page.evaluate(() =>
       window.preview.services.storage.setMany({'template/damaged': '{'}),

@@ -1,7 +1,7 @@
 import {captureMainScreen, captureScreen} from '../support/captureScreen';
 import {expect, test} from '../support/fixtures';
 
-test('template list', async ({app}) => {
+test('shows the list, search and deletion states for a library with templates', async ({app}) => {
   await app.launchWithSampleData();
   await captureMainScreen(app, 'templates-list');
 
@@ -24,8 +24,8 @@ test('template list', async ({app}) => {
   await captureScreen(app, 'recently-deleted-list');
 });
 
-test('empty library', async ({app}) => {
-  await app.launchEmpty();
+test('shows the empty states and the starter templates for an empty library', async ({app}) => {
+  await app.launchEmptyApp();
   await captureMainScreen(app, 'templates-empty');
 
   await app.pressButton('More options');
@@ -38,7 +38,7 @@ test('empty library', async ({app}) => {
   await captureScreen(app, 'starters-list');
 });
 
-test('editor', async ({app}) => {
+test('shows the editor states for an existing template and a new one', async ({app}) => {
   await app.launchWithSampleData();
   await app.longPressButton(/^Weekend plan/);
   await app.pressButton('Edit');
@@ -63,7 +63,7 @@ test('editor', async ({app}) => {
   await captureScreen(app, 'editor-errors');
 });
 
-test('Fill Sheet', async ({app}) => {
+test('shows the Fill Sheet for templates with and without blanks', async ({app}) => {
   await app.launchWithSampleData();
   await app.page.evaluate(() => window.preview.services.clipboard.setText('Priya'));
   await app.pressButton(/^Running late/);
@@ -85,7 +85,7 @@ test('Fill Sheet', async ({app}) => {
   await captureScreen(app, 'fill-sheet-required');
 });
 
-test('Fill Sheet look-ups', async ({app}) => {
+test('shows the look-up status in the Fill Sheet while offline or loading', async ({app}) => {
   await app.launchWithSampleData();
   await app.setNetwork('offline');
   await app.pressButton(/^Weekend plan/);

@@ -37,22 +37,22 @@ const SHARED_IMAGE = `data:image/svg+xml,${encodeURIComponent(
   '<svg xmlns="http://www.w3.org/2000/svg" width="300" height="160"><path d="M0 0h300v160H0z" fill="#9cd"/><path d="M0 160 90 50l70 80 50-50 90 80z" fill="#375"/></svg>',
 )}`;
 
-test('import and export', async ({app}) => {
-  await app.launchEmpty();
+test('shows the import and export page for an empty and a non-empty library', async ({app}) => {
+  await app.launchEmptyApp();
   await openSettingsPage(app, /^Import and export/);
   await captureScreen(app, 'import-export-empty');
   await app.page.evaluate(() => window.preview.loadSampleData());
   await captureMainScreen(app, 'import-export-default');
 });
 
-test('import preview of one template', async ({app}) => {
+test('shows the import preview for a file with one template', async ({app}) => {
   await app.launchWithSampleData();
   await openFile(app, 'Invoice chaser.keychime', RECEIVED_TEMPLATE);
   await expect(app.getText('3 blanks')).toBeVisible();
   await captureMainScreen(app, 'import-preview-single');
 });
 
-test('import preview of several templates', async ({app}) => {
+test('shows each group of the import preview for a file with several templates', async ({app}) => {
   await app.launchWithSampleData();
   await openFile(app, 'base.yml', ESPANSO_FILE);
   await expect(app.getButton('Import 6')).toBeVisible();
@@ -66,7 +66,7 @@ test('import preview of several templates', async ({app}) => {
   }
 });
 
-test('import preview with nothing to add', async ({app}) => {
+test('shows the reason in the import preview when a file adds no template', async ({app}) => {
   await app.launchWithSampleData();
   for (const [state, fileName, text] of [
     ['no-templates', 'scripts.yml', `matches:${SCRIPT_MATCH}`],
@@ -87,8 +87,8 @@ test('import preview with nothing to add', async ({app}) => {
   await captureScreen(app, 'import-preview-loading');
 });
 
-test('share target', async ({app}) => {
-  await app.launchEmpty();
+test('shows the share target for a link, an image and no matching template', async ({app}) => {
+  await app.launchEmptyApp();
   await app.queueNativeEvent({
     type: 'contentShared',
     content: {text: 'Harbour Café https://example.com/harbour-cafe'},
@@ -102,8 +102,8 @@ test('share target', async ({app}) => {
   await captureScreen(app, 'share-target-image');
 });
 
-test('automation on Android', async ({app}) => {
-  await app.launchEmpty();
+test('shows the Android page before and after automation is enabled', async ({app}) => {
+  await app.launchEmptyApp();
   await openSettingsPage(app, /^Voice and automation/);
   await captureMainScreen(app, 'automation-android');
   await app.page.getByRole('switch', {name: /^Allow automation apps/}).click();
@@ -111,7 +111,9 @@ test('automation on Android', async ({app}) => {
   await captureScreen(app, 'automation-token');
 });
 
-test('automation on iOS and links', async ({app}) => {
+test('shows the iOS Automation page and the responses to a pause link and an unknown link', async ({
+  app,
+}) => {
   await app.launchWithSampleData('2027-01-11T09:00Z');
   await app.page.evaluate(() => window.preview.services.device.platformState.setValue('ios'));
   await openSettingsPage(app, /^Voice and automation/);

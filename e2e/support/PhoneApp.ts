@@ -11,7 +11,7 @@ export class PhoneApp {
     await this.page.goto('/');
   }
 
-  async launchEmpty() {
+  async launchEmptyApp() {
     await this.launchFreshInstall();
     await this.page.evaluate(() => window.preview.skipOnboarding());
   }

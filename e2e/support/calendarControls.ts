@@ -23,7 +23,7 @@ export function addCalendar({page}: PhoneApp, calendar: Calendar) {
 
 /** Opens the Alarms tab at `time`, with every alarm permission and an empty calendar. */
 export async function openAlarms(app: PhoneApp, time: string) {
-  await app.launchEmpty();
+  await app.launchEmptyApp();
   await app.setClock(toIsoInstant(time));
   for (const name of ['alarms', 'notifications', 'calendar'] as const) {
     await app.setPermission(name, 'granted');

@@ -9,7 +9,7 @@ export async function captureOnText(app: PhoneApp, text: string | RegExp, name: 
   await captureScreen(app, name);
 }
 
-export async function launchPaired(app: PhoneApp, desktop: DesktopControls) {
+export async function launchPairedApp(app: PhoneApp, desktop: DesktopControls) {
   await app.launchWithSampleData();
   await pairDesktop(app, desktop);
 }

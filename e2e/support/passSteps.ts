@@ -6,7 +6,7 @@ import type {PhoneApp} from './PhoneApp';
 
 /** Pairs an empty phone that may show notifications, and opens the Passes page. */
 export async function openPasses(app: PhoneApp, desktop: DesktopControls) {
-  await app.launchEmpty();
+  await app.launchEmptyApp();
   await app.setPermission('notifications', 'granted');
   await pairDesktop(app, desktop);
   await app.pressButton('Passes');
@@ -29,7 +29,7 @@ export async function enableInstantMode({page}: PhoneApp) {
 export const getPassItems = ({page}: PhoneApp) => page.getByRole('listitem');
 
 /** Repeats the wake-up, because the desktop reads new mail asynchronously. */
-export function wakeUntilVisible(app: PhoneApp, expectedText: string) {
+export function sendWakeUpsUntilVisible(app: PhoneApp, expectedText: string) {
   return expect(async () => {
     await app.page.evaluate(() => window.preview.services.push.triggerWake());
     await expect(app.getText(expectedText).first()).toBeVisible({timeout: 500});

@@ -17,7 +17,7 @@ export const fakeReceiptVerifier: ReceiptVerifier = {
   },
 };
 
-/** Knows every place except "Nowhere". */
+/** Resolves every place name except "Nowhere". */
 export const fakeGeocoder: Geocoder = {
   async findCoordinates(placeName) {
     if (placeName === 'Nowhere') {
@@ -31,7 +31,7 @@ export const fakeWeatherProvider: WeatherProvider = {
   getWeather: async () => ({temperatureCelsius: 2.4, weatherCode: 3}),
 };
 
-/** Knows every currency except "ZZZ". */
+/** Returns a rate for every currency except "ZZZ". */
 export const fakeExchangeRateProvider: ExchangeRateProvider = {
   async getExchangeRate(from, to) {
     if (from === 'ZZZ' || to === 'ZZZ') {

@@ -17,5 +17,7 @@ export async function waitUntil(condition: () => unknown): Promise<void> {
     }
     await setTimeout(POLL_INTERVAL_MS);
   }
-  throw new Error(`Not true within ${TIMEOUT_MS} ms: ${condition}`, {cause: lastError});
+  throw new Error(`Timeout after ${TIMEOUT_MS} ms waiting for condition: ${condition}`, {
+    cause: lastError,
+  });
 }

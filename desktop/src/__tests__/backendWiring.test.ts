@@ -48,7 +48,7 @@ it('reports the paid tier after a restart without a new activation', async () =>
   expect(await phone.callMethod('getStatus', {})).toMatchObject({hasPaidTier: true});
 });
 
-it('explains that a forged licence key is not valid', async () => {
+it('rejects the activation of a forged licence key as not valid', async () => {
   const {desktop} = await startConnectedDesktop();
 
   const activation = desktop.getControl().activateLicence({licenceKey: 'forged'});

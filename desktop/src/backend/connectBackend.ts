@@ -25,7 +25,7 @@ export type BackendConnection = {
    * with a `BackendError` and keeps the previous key if it is invalid, expired or not verifiable.
    */
   activateLicence(licenceKey: string): Promise<BackendStatus>;
-  /** Tells the phone at `wakeAddress` that a pass arrived. Rejects with a `BackendError`. */
+  /** Notifies the phone at `wakeAddress` that a pass arrived. Rejects with a `BackendError`. */
   notifyWakeAddress(wakeAddress: string): Promise<void>;
   close(): void;
 };

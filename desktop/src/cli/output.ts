@@ -2,7 +2,7 @@ const SHORT_ID_LENGTH = 8;
 
 const dateTimeFormat = new Intl.DateTimeFormat('en-GB', {dateStyle: 'medium', timeStyle: 'short'});
 
-/** Titles and file names come from other people, and could otherwise drive the terminal. */
+/** Titles and file names are untrusted, and could contain terminal escape sequences. */
 export function removeControlCharacters(text: string): string {
   return text.replace(/[^\P{Cc}\n]/gu, ' ');
 }

@@ -25,7 +25,7 @@ function getFirstRunText(configPath: string): string {
 3. Pair, in another terminal:  npm run desktop pair`;
 }
 
-/** Reports the first indexing run and any long one; a single changed file is not worth a line. */
+/** Reports the first indexing run and any long one; a single changed file is not logged. */
 function createProgressReporter(terminal: Terminal, getNow: () => number) {
   let isSummaryDue = true;
   let nextReportAt: number | undefined;
@@ -47,7 +47,7 @@ function createProgressReporter(terminal: Terminal, getNow: () => number) {
   };
 }
 
-/** Runs the daemon until it is asked to stop. */
+/** Runs the daemon until it receives a stop signal. */
 export async function runDaemon(
   terminal: Terminal,
   dataDirectory: string,

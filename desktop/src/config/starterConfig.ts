@@ -1,6 +1,6 @@
 import {BUILT_IN_ACTION_NAMES, DEFAULT_PORT} from './configSchema';
 
-/** The file that a first run writes. As it stands, it indexes nothing. */
+/** The file that a first run writes. Unedited, it configures no source. */
 export const STARTER_CONFIG = `## Keychime desktop companion. Restart it after a change.
 ## To use an example line, remove the "# " in front of it.
 version: 1

@@ -65,7 +65,7 @@ export type ControlCommand = keyof CommandSchemas;
 export type ControlParams = {[Name in ControlCommand]: z.infer<CommandSchemas[Name]['params']>};
 export type ControlResults = {[Name in ControlCommand]: z.infer<CommandSchemas[Name]['result']>};
 
-/** What the owner of the desktop can do. The command line reaches it through the control server. */
+/** The daemon's control commands. The command line calls them through the control server. */
 export type DaemonControl = {
   [Name in ControlCommand]: (params: ControlParams[Name]) => Promise<ControlResults[Name]>;
 };

@@ -35,7 +35,7 @@ function parsePass(bytes: Uint8Array): ParsedPass {
   };
 }
 
-/** Parses a `.pkpass` file or a `.pkpasses` bundle, told apart by content. */
+/** Parses a `.pkpass` file or a `.pkpasses` bundle, distinguished by content. */
 export function parsePasses(archive: Uint8Array): ParsedPass[] {
   const bundledFiles = Object.values(unzipEntries(archive, /\.pkpass$/i, MAX_BUNDLE_BYTES));
   if (bundledFiles.length > MAX_BUNDLE_PASS_COUNT) {

@@ -45,7 +45,7 @@ export class PairingOffers {
     return isOpen(offer) && this.getNow() > offer.expiresAt ? {...offer, status: 'expired'} : offer;
   }
 
-  /** Binds an unused `secret` to `phone` and returns the status that `phone` is to be told. */
+  /** Binds an unused `secret` to `phone` and returns the status for the reply to `phone`. */
   claimOffer(secret: string, phone: PairingRequest): PairingReply['status'] {
     const offer = this.getOffer(secret);
     if (offer.status === 'unused') {

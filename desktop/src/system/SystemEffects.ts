@@ -1,4 +1,4 @@
-/** What the daemon asks of the desktop environment. Paths are absolute. */
+/** The daemon's side effects on the desktop environment. Paths are absolute. */
 export type SystemEffects = {
   openPath(filePath: string): Promise<void>;
   revealPath(filePath: string): Promise<void>;

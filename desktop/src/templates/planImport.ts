@@ -62,7 +62,7 @@ export function planImport(
     }
     const keyword = findUnusedKeyword(template.keyword, usedKeywords);
     usedKeywords.add(normalizeKeyword(keyword));
-    // The smallest increase wins over the exported record, and loses to any later edit of it.
+    // The smallest increment is newer than the exported record, and older than any later edit.
     return keyword === template.keyword
       ? template
       : {...template, keyword, updatedAt: template.updatedAt + 1};

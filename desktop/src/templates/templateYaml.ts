@@ -38,7 +38,7 @@ const blankYamlSchema = z
   })
   .transform(blank => ({...blank, label: blank.label ?? blank.key}));
 
-/** A draft as a person types it: only `title`, `body` and each blank's `key` are required. */
+/** A draft in its YAML input form: only `title`, `body` and each blank's `key` are required. */
 export const templateYamlSchema = z
   .strictObject({
     ...templateDraftSchema.omit({isAction: true}).shape,

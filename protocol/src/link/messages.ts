@@ -8,7 +8,7 @@ const REQUEST_ID_BYTES = 16;
 
 export const linkRequestSchema = z.object({
   id: z.string().min(1).max(64),
-  /** Epoch milliseconds on the desktop's clock, as far as the phone knows it. */
+  /** Epoch milliseconds on the desktop's clock, as estimated by the phone. */
   sentAt: z.int(),
   method: z.string().max(64),
   params: z.unknown(),
@@ -35,7 +35,7 @@ export function createRequestId(): string {
 
 /**
  * A plaintext is one line of JSON, optionally followed by a line feed and raw bytes. File content
- * uses the raw part, which spares the phone a base64 decode in JavaScript.
+ * uses the raw part, so the phone needs no base64 decode in JavaScript.
  */
 export function encodePlaintext(message: object, attachment?: Uint8Array): Uint8Array {
   const json = utf8ToBytes(JSON.stringify(message));

@@ -15,7 +15,7 @@ const pairingLinkSchema = z.object({
 
 export type PairingLink = z.infer<typeof pairingLinkSchema>;
 
-/** `foreign`: not a pairing link. `malformed`: a pairing link that was cut short or altered. */
+/** `foreign`: not a pairing link. `malformed`: a pairing link that was truncated or altered. */
 export type ParsedPairingLink =
   {status: 'valid'; link: PairingLink} | {status: 'foreign' | 'unsupportedVersion' | 'malformed'};
 

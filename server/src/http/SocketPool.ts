@@ -5,7 +5,7 @@ import {getClientKey} from './getClientKey';
 
 type SocketLimits = {maxSockets: number; maxSocketsPerClient: number};
 
-/** Counts the open WebSockets against their limits and removes those whose peer is gone. */
+/** Counts the open WebSockets against their limits and removes those whose peer is unresponsive. */
 export class SocketPool {
   private readonly sockets = new Set<WebSocket>();
   private readonly socketsAwaitingPong = new WeakSet<WebSocket>();

@@ -16,10 +16,10 @@ import {logError, type AppThunk} from '../../shared/lib';
 import type {LocalNotification} from '../../shared/services';
 import {drainEvents, type EventOfType} from './drainEvents';
 
-/** The system can postpone the background task; a late desktop action would be a surprise. */
+/** The system can postpone the background task; a desktop action older than this is refused. */
 const MAX_ACTION_DELAY_MS = 5 * millisecondsInMinute;
 
-/** Resolves to what the user must be told, or to undefined after a success. */
+/** Resolves to the notification for the user, or to undefined after a success. */
 type RequestThunk = AppThunk<Promise<Omit<LocalNotification, 'id'> | undefined>>;
 type AutomationRequest = EventOfType<'automationRequested'>;
 
@@ -101,7 +101,7 @@ export const runAutomationRequests =
           };
         });
         if (message) {
-          // Equal messages replace each other, so a misconfigured app cannot flood the shade.
+          // Equal messages share an id, so repeated requests produce one notification.
           await notifications
             .showNotification({id: `automation:${message.url}:${message.body}`, ...message})
             .catch(logError);

@@ -22,7 +22,7 @@ function findByName(templates: Template[], name: string): Template[] {
   return matchingRule ? templates.filter(matchingRule) : [];
 }
 
-/** Never guesses between several matches, because the template can run a desktop action. */
+/** Resolves no ambiguous reference, because the template can run a desktop action. */
 export function findLinkedTemplate(
   templates: Template[],
   reference: TemplateReference,

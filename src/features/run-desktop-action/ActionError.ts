@@ -10,7 +10,7 @@ export type ActionRequest = {
   createdAt: number;
 };
 
-/** What the user can do about a failure. */
+/** The recovery that the UI offers after a failure. */
 type Recovery = {type: 'fill' | 'subscribe'} | {type: 'retry'; request: ActionRequest};
 
 /** `message` is written for the user. */

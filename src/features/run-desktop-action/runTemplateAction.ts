@@ -38,7 +38,7 @@ const resolveBlankValues =
   };
 
 /**
- * Runs an acting template without asking anything. Resolves to a confirmation for the user. Rejects
+ * Runs an acting template without any prompt. Resolves to a confirmation for the user. Rejects
  * with an `ActionError`, whose recovery is `fill` if a required blank cannot fill itself.
  */
 export const runTemplateAction =

@@ -6,9 +6,9 @@ const WINDOW_FOCUS_TIMEOUT_MS = 2000;
 
 function waitForWindowFocus(): Promise<void> {
   return new Promise(resolve => {
-    const timer = setTimeout(finishWaiting, WINDOW_FOCUS_TIMEOUT_MS);
-    const subscription = AppState.addEventListener('focus', finishWaiting);
-    function finishWaiting() {
+    const timer = setTimeout(resolveWaiter, WINDOW_FOCUS_TIMEOUT_MS);
+    const subscription = AppState.addEventListener('focus', resolveWaiter);
+    function resolveWaiter() {
       clearTimeout(timer);
       subscription.remove();
       resolve();

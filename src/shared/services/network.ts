@@ -5,7 +5,7 @@ export type ConnectionType = 'local' | 'cellular' | 'offline';
 
 export interface NetworkStatus {
   getConnectionType(): Promise<ConnectionType>;
-  /** A hint that tells most local networks apart without a permission. Null if unknown. */
+  /** A hint that distinguishes most local networks without a permission. Null if unknown. */
   getNetworkId(): Promise<string | null>;
   onChange(listener: (connectionType: ConnectionType) => void): Unsubscribe;
 }

@@ -31,7 +31,7 @@ it('loads the production entry point and prints the commands for --help', () => 
   );
 });
 
-it('writes a configuration file and names it on the first run', async () => {
+it('writes a configuration file and prints its path on the first run', async () => {
   const dataDirectory = path.join(createTestDirectory(), 'data');
   const commandLine = createCommandLine(dataDirectory);
 
@@ -65,13 +65,13 @@ it.each([
   },
 );
 
-it('says how to start the daemon when it is not running', async () => {
+it('reports the start command when the daemon is not running', async () => {
   const commandLine = createCommandLine(createTestDirectory());
 
   await expect(commandLine.runCommand('status')).rejects.toThrow('npm run desktop start');
 });
 
-it('says in the status that the paid tier is unavailable without a backendUrl', async () => {
+it('prints the paid tier as unavailable in the status without a backendUrl', async () => {
   const commandLine = createCommandLine((await startTestDesktop()).dataDirectory);
 
   await commandLine.runCommand('status');
@@ -91,16 +91,19 @@ it('prints the desktopId, for which a licence key is issued, in the status', asy
 it.each([
   [true, 'approved'],
   [false, 'refused'],
-])('with the answer %s, tells the named phone %s', async (answer, expectedStatus) => {
-  const {commandLine, completion, sendRequest} = await startPairCommand();
-  commandLine.terminal.askConfirmation.mockResolvedValue(answer);
+])(
+  'with the confirmation %s, replies to the named phone with status %s',
+  async (answer, expectedStatus) => {
+    const {commandLine, completion, sendRequest} = await startPairCommand();
+    commandLine.terminal.askConfirmation.mockResolvedValue(answer);
 
-  await sendRequest();
-  await completion;
+    await sendRequest();
+    await completion;
 
-  expect(commandLine.terminal.askConfirmation.mock.lastCall?.[0]).toContain('"Pixel"');
-  expect(await sendRequest()).toMatchObject({status: expectedStatus});
-});
+    expect(commandLine.terminal.askConfirmation.mock.lastCall?.[0]).toContain('"Pixel"');
+    expect(await sendRequest()).toMatchObject({status: expectedStatus});
+  },
+);
 
 it('expires the code when pair is interrupted', async () => {
   const {commandLine, completion, sendRequest} = await startPairCommand();

@@ -105,7 +105,7 @@ it('keeps the newer version when an older mail is indexed after it', () => {
 describe('after eleven passes', () => {
   const tickets = Array.from({length: 11}, (_, index) => createTicket(String(index)));
 
-  it('lists the newest ten', () => {
+  it('lists only the ten newest passes', () => {
     const {store, receiveMail} = setUpStore();
 
     const {newPasses} = receiveMail(tickets);
@@ -113,7 +113,7 @@ describe('after eleven passes', () => {
     expect(store.listPasses()).toEqual(newPasses.slice(1).reverse());
   });
 
-  it('does not announce the first one again when it is reissued', () => {
+  it('does not announce the first pass again when it is reissued', () => {
     const {receiveMail} = setUpStore();
     receiveMail(tickets);
 

@@ -94,7 +94,7 @@ it('finds and highlights any text that has a token when it is its own query', ()
   );
 });
 
-it('cuts the snippet around a match that is deep in a long text', () => {
+it('extracts the snippet around a match at a high offset of a long text', () => {
   const index = createIndex(`${'lorem ipsum\n'.repeat(5000)}Lisbon ${'dolor '.repeat(100)}`);
 
   expect(index.findResults('lisbon')[0]?.snippet).toMatch(/^…lorem ipsum lorem ipsum Lisbon .*…$/);

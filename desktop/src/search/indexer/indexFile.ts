@@ -19,7 +19,7 @@ export type IndexContext = {
   sendEvent(event: IndexerEvent): void;
 };
 
-/** A database error, such as a full disk, is not the file's fault: it ends the process. */
+/** A database error, such as a full disk, ends the process instead of skipping the file. */
 function getSkipReason(error: unknown): string {
   if (error instanceof SqliteError) {
     throw error;
@@ -50,7 +50,7 @@ async function indexRecord(context: IndexContext, fileId: number, record: Source
   }
 }
 
-/** Adds the file's new records and deletes the vanished ones. An invalid one skips only itself. */
+/** Adds the file's new records and deletes the removed ones. An invalid one skips only itself. */
 async function indexRecords(context: IndexContext, file: SourceFile) {
   const {source, sourceId, writer, progress} = context;
   const {relativePath, size} = file;

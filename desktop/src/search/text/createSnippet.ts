@@ -61,8 +61,8 @@ function extractMatchContext(text: string, pattern: RegExp): string | undefined 
   if (lead.length <= SNIPPET_LEAD_LENGTH) {
     return lead + tail;
   }
-  const shortLead = sliceText(lead, lead.length - SNIPPET_LEAD_LENGTH, lead.length);
-  return `…${shortLead.replace(/^[^\s/]*[\s/·>]+/, '')}${tail}`;
+  const truncatedLead = sliceText(lead, lead.length - SNIPPET_LEAD_LENGTH, lead.length);
+  return `…${truncatedLead.replace(/^[^\s/]*[\s/·>]+/, '')}${tail}`;
 }
 
 /**

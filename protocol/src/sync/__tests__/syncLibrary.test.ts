@@ -55,7 +55,7 @@ it('restores later edits and deletions to a desktop that was restored from a bac
   expect(listSortedTemplates(restoredDesktop)).toEqual(currentTemplates);
 });
 
-it('carries templates between two desktops through one phone', async () => {
+it('propagates templates between two desktops through one phone', async () => {
   const phone = createMemoryLibrary();
   const homeDesktop = createMemoryLibrary([createRecord('home')]);
   const workDesktop = createMemoryLibrary([createRecord('work')]);
@@ -108,7 +108,7 @@ it('keeps both a text edit and a later reorder from another device', async () =>
   expect(desktop.getTemplate('a')).toEqual(phone.getTemplate('a'));
 });
 
-it('picks the same winner on both sides for equal timestamps', async () => {
+it('selects the same version on both sides for equal timestamps', async () => {
   const phone = createMemoryLibrary([editBody(ORIGINAL, 'Alpha', 2000)]);
   const desktop = createMemoryLibrary([editBody(ORIGINAL, 'Omega', 2000)]);
 

@@ -22,7 +22,7 @@ it('answers 202 to a request and returns its reply from the inbox once', async (
   expect((await readInbox()).status).toBe(404);
 });
 
-it('carries an envelope of exactly 1 MiB in both directions', async () => {
+it('relays an envelope of exactly 1 MiB in both directions', async () => {
   const {desktop, relayEnvelope} = await setUpRelay();
   desktop.echoRequests();
   const envelope = randomBytes(MAX_RELAY_ENVELOPE_BYTES);

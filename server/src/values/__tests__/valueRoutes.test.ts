@@ -68,10 +68,15 @@ describe('weather', () => {
     expect(forecast.getRequestPaths()[0]).toContain('latitude=51.48&longitude=0&');
   });
 
-  it('needs the geocoding server for a name but not for coordinates', async () => {
+  it('returns the weather for coordinates without a geocoding server', async () => {
     const {client} = await setUpBackend({integrations: {geocoding: undefined}});
 
     expect(await client.getWeather('-33.87, 151.21')).toHaveProperty('value');
+  });
+
+  it('reports notConfigured for a place name without a geocoding server', async () => {
+    const {client} = await setUpBackend({integrations: {geocoding: undefined}});
+
     await expect(client.getWeather('Sydney')).rejects.toMatchObject({code: 'notConfigured'});
   });
 

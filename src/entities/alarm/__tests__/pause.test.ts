@@ -6,7 +6,7 @@ import {
   mergePause,
   type Pause,
 } from '../model/pause';
-import {createPreviousAlarms, createRules, planAt} from './plannerFixtures';
+import {createPreviousAlarms, createRules, planAlarmsAt} from './plannerFixtures';
 
 const MONDAY_EVENT = createMeeting({id: 'monday', seriesId: 'daily'});
 const TUESDAY_EVENT = createMeeting({
@@ -24,7 +24,10 @@ describe('a pause of all events', () => {
   it('skips every alarm of an event that starts inside it', () => {
     const alarmRules = [...createRules('headsUp', [10]), ...createRules('wrapUp', [5])];
 
-    const {alarms} = planAt('13:30', {alarmRules, pauses: [createGlobalPause('13:30', '14:30')]});
+    const {alarms} = planAlarmsAt('13:30', {
+      alarmRules,
+      pauses: [createGlobalPause('13:30', '14:30')],
+    });
 
     expect(alarms.map(({skipReason}) => skipReason)).toEqual(['paused', 'paused']);
   });
@@ -33,7 +36,7 @@ describe('a pause of all events', () => {
     const alarmRules = createRules('headsUp', [240, 10]);
     const pauses = [createGlobalPause('12:55', '13:55')];
 
-    expect(planAt('09:00', {alarmRules, pauses}).ringTimes).toEqual(['10:00', '14:00']);
+    expect(planAlarmsAt('09:00', {alarmRules, pauses}).ringTimes).toEqual(['10:00', '14:00']);
   });
 
   it('rings at the start when it covers only the end of a snooze', () => {
@@ -43,20 +46,22 @@ describe('a pause of all events', () => {
     });
     const pauses = [createGlobalPause('13:51', '13:58')];
 
-    expect(planAt('13:51', {previousAlarms, pauses}).ringTimes).toEqual(['14:00']);
+    expect(planAlarmsAt('13:51', {previousAlarms, pauses}).ringTimes).toEqual(['14:00']);
   });
 
-  it('judges an all-day alarm by its own time only', () => {
+  it('rings an all-day alarm when it covers the start of the day but not the ring time', () => {
     const events = [createAllDayEvent('2027-01-11')];
     const pauses = [createGlobalPause('00:00', '01:00')];
 
-    expect(planAt('00:00', {events, pauses}).ringTimes).toEqual(['08:00']);
+    expect(planAlarmsAt('00:00', {events, pauses}).ringTimes).toEqual(['08:00']);
   });
 
   it('rings at the start when it is removed after the early alarm time', () => {
-    const previousAlarms = planAt('13:30', {pauses: [createGlobalPause('13:30', '14:30')]}).alarms;
+    const previousAlarms = planAlarmsAt('13:30', {
+      pauses: [createGlobalPause('13:30', '14:30')],
+    }).alarms;
 
-    expect(planAt('13:55', {previousAlarms}).ringTimes).toEqual(['14:00']);
+    expect(planAlarmsAt('13:55', {previousAlarms}).ringTimes).toEqual(['14:00']);
   });
 
   it('includes the local minute 23:59 and not midnight for the evening', () => {
@@ -65,7 +70,7 @@ describe('a pause of all events', () => {
       createMeeting({id: time, startAt: parseTime(time), endAt: parseTime('23:30')}),
     );
 
-    const {ringTimes} = planAt('18:00', {events, alarmRules: [], pauses: pause && [pause]});
+    const {ringTimes} = planAlarmsAt('18:00', {events, alarmRules: [], pauses: pause && [pause]});
 
     expect(ringTimes).toEqual(['23:00']);
   });
@@ -77,33 +82,35 @@ describe('a pause of one event', () => {
   it('leaves Tuesday ringing when Monday is paused', () => {
     const pauses = [createEventPause(MONDAY_EVENT, parseTime('09:00'), 'UTC')];
 
-    expect(planAt('09:00', {events, pauses}).ringInstants).toEqual([parseTime('13:50', 12)]);
+    expect(planAlarmsAt('09:00', {events, pauses}).ringInstants).toEqual([parseTime('13:50', 12)]);
   });
 
   it('skips every occurrence when the series is paused', () => {
     const pauses = [createSeriesPause(MONDAY_EVENT, parseTime('09:00'))];
 
-    expect(planAt('09:00', {events, pauses}).ringTimes).toEqual([]);
+    expect(planAlarmsAt('09:00', {events, pauses}).ringTimes).toEqual([]);
   });
 
   it('skips the event after a sync changes its id', () => {
     const pauses = [createEventPause(MONDAY_EVENT, parseTime('09:00'), 'UTC')];
 
-    expect(planAt('09:00', {events: [createMeeting({id: 'new'})], pauses}).ringTimes).toEqual([]);
+    expect(planAlarmsAt('09:00', {events: [createMeeting({id: 'new'})], pauses}).ringTimes).toEqual(
+      [],
+    );
   });
 
   it('skips an event without duration', () => {
     const event = createMeeting({endAt: parseTime('14:00')});
     const pauses = [createEventPause(event, parseTime('09:00'), 'UTC')];
 
-    expect(planAt('09:00', {events: [event], pauses}).ringTimes).toEqual([]);
+    expect(planAlarmsAt('09:00', {events: [event], pauses}).ringTimes).toEqual([]);
   });
 
   it('also skips the copy of the event in another calendar', () => {
     const copy = createMeeting({id: 'z-copy', calendarId: 'family'});
     const pauses = [createEventPause(copy, parseTime('09:00'), 'UTC')];
 
-    expect(planAt('09:00', {events: [MONDAY_EVENT, copy], pauses}).ringTimes).toEqual([]);
+    expect(planAlarmsAt('09:00', {events: [MONDAY_EVENT, copy], pauses}).ringTimes).toEqual([]);
   });
 
   it('selects the next event that has not started for nextEvent', () => {

@@ -13,7 +13,7 @@ const SPAN_MINUTES = 2 * minutesInDay;
 const REACTIONS = ['alarmRang', 'alarmStopped', 'alarmMissed', 5, 10, 600] as const;
 
 /** Multiples of five minutes make events, alarms and pause bounds coincide often. */
-const durationArbitrary = (maxMinutes: number) =>
+const createDurationArbitrary = (maxMinutes: number) =>
   fc.nat(maxMinutes / 5).map(stepCount => stepCount * 5 * millisecondsInMinute);
 
 const scenarioArbitrary = fc
@@ -31,16 +31,19 @@ const scenarioArbitrary = fc
       fc.record({
         title: fc.constantFrom('Call', 'Review', 'Lunch'),
         status: fc.constantFrom('confirmed', 'confirmed', 'confirmed', 'declined', 'cancelled'),
-        startMs: durationArbitrary(SPAN_MINUTES),
-        durationMs: durationArbitrary(120),
+        startMs: createDurationArbitrary(SPAN_MINUTES),
+        durationMs: createDurationArbitrary(120),
       }),
       {maxLength: 40, size: 'max'},
     ),
     headsUpOffsets: fc.array(fc.constantFrom(1, 5, 10, 60, 240, 1440), {maxLength: 5}),
     wrapUpOffsets: fc.array(fc.constantFrom(5, 30), {maxLength: 1}),
-    pauses: fc.array(fc.tuple(durationArbitrary(SPAN_MINUTES), durationArbitrary(360)), {
-      maxLength: 3,
-    }),
+    pauses: fc.array(
+      fc.tuple(createDurationArbitrary(SPAN_MINUTES), createDurationArbitrary(360)),
+      {
+        maxLength: 3,
+      },
+    ),
     refreshOffsetsMs: fc.array(fc.nat(SPAN_MINUTES * millisecondsInMinute)),
     reactions: fc.array(fc.constantFrom(...REACTIONS), {
       maxLength: 100,

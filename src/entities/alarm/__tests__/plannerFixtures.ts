@@ -8,7 +8,7 @@ export function createRules(kind: AlarmRule['kind'], offsetsMinutes: number[]): 
 }
 
 /** Plans at `time` on 11 January. The default input is one 14:00 event and one 10-minute rule. */
-export function planAt(time: string, input: Partial<PlanningInput> = {}) {
+export function planAlarmsAt(time: string, input: Partial<PlanningInput> = {}) {
   const {now = parseTime(time)} = input;
   const alarms = planAlarms({
     now,
@@ -27,5 +27,5 @@ export function planAt(time: string, input: Partial<PlanningInput> = {}) {
 
 /** Returns the default 13:50 alarm with `changes` applied. */
 export function createPreviousAlarms(changes: Partial<ScheduledAlarm>): ScheduledAlarm[] {
-  return planAt('09:00').alarms.map(alarm => ({...alarm, ...changes}));
+  return planAlarmsAt('09:00').alarms.map(alarm => ({...alarm, ...changes}));
 }

@@ -6,7 +6,7 @@ const CHOICES = [
   createChoice(createCalendar('2', 'Sport'), false),
 ];
 
-it('follows the titles when two calendars exchange their ids', () => {
+it('matches by title when two calendars exchange their ids', () => {
   const calendars = [createCalendar('1', 'Sport'), createCalendar('2', 'Work')];
 
   expect(reconcileChoices(CHOICES, calendars)).toMatchObject([
@@ -42,7 +42,7 @@ it.each([{title: 'Office'}, {accountName: 'Personal'}])(
   },
 );
 
-it('follows the ids of two calendars that have the same title and account', () => {
+it('matches by id when two calendars have the same title and account', () => {
   const calendars = [createCalendar('1', 'Calendar'), createCalendar('2', 'Calendar')];
   const choices = calendars.map(calendar => createChoice(calendar, calendar.id === '1'));
 

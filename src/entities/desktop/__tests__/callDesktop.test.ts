@@ -135,7 +135,7 @@ describe('on the paid tier', () => {
     await expect(searchDesktop(app)).rejects.toMatchObject({reason: 'desktopUnpaid'});
   });
 
-  it('sends no query in the clear through the relay', async () => {
+  it('sends no plaintext query through the relay', async () => {
     const app = await startRelayedApp({hasSampleData: true});
 
     const {results} = await searchDesktop(app);

@@ -82,7 +82,7 @@ it('removes the pairing on both sides when the desktop is reachable', async () =
 describe('phone key pair', () => {
   const SECRET_KEY = 'phoneKeyPair.v1';
 
-  it('reports an earlier pairing as unpaired after a lost pair is replaced', async () => {
+  it('reports an earlier pairing as unpaired after a lost key pair is replaced', async () => {
     const {store, services, desktopId} = await startPairedApp();
     await services.secureStorage.removeSecret(SECRET_KEY);
 
@@ -91,7 +91,7 @@ describe('phone key pair', () => {
     expect(selectConnection(store.getState(), desktopId).status).toBe('unpaired');
   });
 
-  it('pairs after a reinstall that left an unreadable pair in the keychain', async () => {
+  it('pairs after a reinstall that left an unreadable key pair in the keychain', async () => {
     const desktop = await startTestDesktop();
     const {store, services} = await startTestPhone(null);
     await services.secureStorage.setSecret(SECRET_KEY, 'not JSON');
@@ -101,7 +101,7 @@ describe('phone key pair', () => {
     expect(selectIsConnected(store.getState(), desktop.desktopId)).toBe(true);
   });
 
-  it('keeps the pair of an existing pairing when one keychain read fails', async () => {
+  it('keeps the key pair of an existing pairing when one keychain read fails', async () => {
     const {store, services} = await startPairedApp();
     const link = parseValidLink(await (await startTestDesktop()).createPairingLink());
     const expectedSecret = await services.secureStorage.getSecret(SECRET_KEY);

@@ -27,7 +27,7 @@ export const ensurePhoneKeyPair =
         return storedKeyPair;
       }
       if (hasPairings) {
-        // These desktops know only the lost key, and would appear unreachable with the new one.
+        // These desktops store only the lost key, and would appear unreachable with the new one.
         await dispatch(revokeDesktops());
       }
       const keyPair = await generateKeyPair();

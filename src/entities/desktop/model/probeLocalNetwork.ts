@@ -41,7 +41,7 @@ export async function probeLocalNetwork<Result>(
   try {
     return await Promise.any([knownProbe, discoveredProbe]);
   } catch {
-    // Both failed. Any answer says more than `unreachable`.
+    // Both probes failed. Any other error is more specific than `unreachable`.
     return discoveredProbe.catch(error =>
       hasLinkErrorCode(error, 'unreachable') ? knownProbe : Promise.reject(error),
     );

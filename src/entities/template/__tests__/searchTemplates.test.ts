@@ -19,6 +19,6 @@ it.each([
   ['words in any order', 'white order', ['Café order']],
   ['regular expression syntax as text', '(reg', ['Signature']],
   ['a word that no template has', 'cafe zebra', []],
-])('searches by %s', (_name, query, expectedTitles) => {
+])('returns the matching templates for a search by %s', (_name, query, expectedTitles) => {
   expect(searchTemplates(query).map(({title}) => title)).toEqual(expectedTitles);
 });

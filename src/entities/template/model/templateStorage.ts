@@ -67,7 +67,7 @@ export const updateTemplates =
       dispatch(recordsStored(records));
     });
 
-/** Removes the content of deleted templates for good. Their tombstones remain. */
+/** Removes the content of deleted templates permanently. Their tombstones remain. */
 export const eraseDeletedTemplates =
   (templateIds: string[]): AppThunk =>
   (dispatch, _getState, {storage}) =>

@@ -12,13 +12,13 @@ const EXCERPT_LENGTH = 160;
 type Props = {
   template: TemplateDraft;
   /** False if the row has its own bolt button. */
-  showsBolt?: boolean;
+  showsActionIcon?: boolean;
   /** Further lines below the excerpt. */
   children?: ReactNode;
 };
 
 /** The content of a template's list row: title, keyword and the start of the body. */
-export function TemplateSummary({template, showsBolt = template.isAction, children}: Props) {
+export function TemplateSummary({template, showsActionIcon = template.isAction, children}: Props) {
   const excerpt = truncateText(template.body.trimStart(), EXCERPT_LENGTH).replace(/\s+/g, ' ');
 
   return (
@@ -28,7 +28,7 @@ export function TemplateSummary({template, showsBolt = template.isAction, childr
           <Text variant="rowTitle" numberOfLines={2} style={styles.title}>
             {template.title}
           </Text>
-          {showsBolt && (
+          {showsActionIcon && (
             <View accessible role="img" aria-label={t('templates.runsOnDesktop')}>
               <Icon name="zap" size={20} />
             </View>

@@ -26,7 +26,7 @@ describe.each(renderCases)('render: $name', ({body, segments, photoKeys, values,
 });
 
 it.each(sourceValueCases)(
-  'source value: $name',
+  'returns the expected source value for the case: $name',
   ({blank, now, timeZone, locale, clipboardText = '', expectedValue}) => {
     const draft = blankDraftSchema.parse({...buildBlank('key'), ...blank});
     const regionalSettings = {locale, timeZone, is24HourClock: true};

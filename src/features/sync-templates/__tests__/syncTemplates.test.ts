@@ -60,7 +60,7 @@ it('brings a desktop that was restored from an old backup up to date', async () 
   expect(getPhoneBodies(store)).toEqual(['New']);
 });
 
-it('carries a template from one desktop to another within one call', async () => {
+it('propagates a template from one desktop to another within one call', async () => {
   const {store, desktop} = await startPairedApp();
   const secondDesktop = await startTestDesktop();
   await pairWithDesktop(store, secondDesktop);

@@ -21,12 +21,12 @@ export function EventActions({group, stopAlarm}: Props) {
   const events = useAppSelector(state => selectEventsOfAlarms(state, group.alarmIds), shallowEqual);
   const pauseItems = usePauseMenuItems(events).map(item => ({
     ...item,
-    onPress: () => stopThenRun(item.onPress),
+    onPress: () => stopAlarmThenRun(item.onPress),
   }));
   const [isPauseMenuOpen, setIsPauseMenuOpen] = useState(false);
   const {joinUrl} = group;
 
-  async function stopThenRun(action: () => unknown) {
+  async function stopAlarmThenRun(action: () => unknown) {
     if (await stopAlarm()) {
       action();
     }
@@ -39,13 +39,15 @@ export function EventActions({group, stopAlarm}: Props) {
           isPrimary
           icon="video"
           label={t('alarms.join')}
-          onPress={() => stopThenRun(() => joinMeeting(joinUrl))}
+          onPress={() => stopAlarmThenRun(() => joinMeeting(joinUrl))}
         />
       )}
       {group.isRunningLateOffered && (
         <Chip
           label={t('alarms.runningLate.title')}
-          onPress={() => stopThenRun(() => openRunningLate(group.events[0]?.title ?? group.title))}
+          onPress={() =>
+            stopAlarmThenRun(() => openRunningLate(group.events[0]?.title ?? group.title))
+          }
         />
       )}
       {group.isPauseOffered && (

@@ -38,7 +38,7 @@ export function useAlarmList() {
     sections: removeEndedEvents(sections, now),
     runningPauses: pauses.filter(({until}) => until > now),
     nextAlarm: pendingAlarms[0],
-    /** Present only if the limit cuts the plan short. */
+    /** Present only if the alarm limit truncates the plan. */
     lastAlarm: pendingAlarms[MAX_PENDING_ALARM_COUNT - 1],
     hasStarted: ({event, date}: EventItem) =>
       event.isAllDay ? date === today && hasAllDayTimePassed : event.startAt <= now,

@@ -12,7 +12,7 @@ import {PauseAllChips, PauseRow} from './PauseControls';
 
 type Props = {
   nextAlarm: ScheduledAlarm | undefined;
-  /** Present only if the limit cuts the plan short. */
+  /** Present only if the alarm limit truncates the plan. */
   lastAlarm: ScheduledAlarm | undefined;
   runningPauses: Pause[];
   hasEvents: boolean;

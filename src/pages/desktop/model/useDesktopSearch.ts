@@ -6,7 +6,7 @@ import {useAppDispatch, useAppSelector} from '../../../shared/lib';
 /** At home every keystroke is sent; the relay has a rate limit. */
 const RELAY_DEBOUNCE_MS = 250;
 
-/** The results of the previous query stay in place during `loading`. */
+/** The results of the previous query stay visible during `loading`. */
 type SearchState = SearchPage & {
   phase: 'idle' | 'loading' | 'loadingMore' | 'loaded' | 'failed';
   error?: unknown;

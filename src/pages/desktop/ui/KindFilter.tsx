@@ -4,7 +4,7 @@ import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
 import {Chip} from '../../../shared/ui';
 
-/** An undefined kind stands for all kinds. */
+/** An undefined kind selects all kinds. */
 type Props = {selectedKind?: SearchKind; onChange(kind?: SearchKind): void};
 
 export function KindFilter({selectedKind, onChange}: Props) {

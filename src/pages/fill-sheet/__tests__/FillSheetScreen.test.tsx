@@ -15,7 +15,7 @@ async function openFillSheet(
   return services;
 }
 
-it('shows the message as it is filled', async () => {
+it('updates the message preview when a value is entered', async () => {
   await openFillSheet();
 
   await enterText('value', 'late');

@@ -72,16 +72,19 @@ describe('purchase', () => {
     ['cancelled', /Purchase cancelled/],
     ['refused', /did not complete the purchase/],
     ['invalidReceipt', /receipt was not accepted/],
-  ] as const)('stays free and explains the store outcome %s', async (outcome, expectedText) => {
-    await renderWithStore(outcome);
+  ] as const)(
+    'keeps the free tier and shows a message for the store outcome %s',
+    async (outcome, expectedText) => {
+      await renderWithStore(outcome);
 
-    await pressControl('Subscribe yearly');
+      await pressControl('Subscribe yearly');
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-    expect(screen.getByText('Now: Free')).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+      expect(screen.getByText('Now: Free')).toBeOnTheScreen();
+    },
+  );
 
-  it('becomes paid when the store approves a pending purchase', async () => {
+  it('activates the paid tier when the store approves a pending purchase', async () => {
     const {services} = await renderWithStore('pending');
     await pressControl('Subscribe yearly');
 

@@ -17,7 +17,7 @@ async function openScanner(app: TestPhone) {
   await pressControl('Pair a desktop');
 }
 
-async function pairByPasting(linkText: string) {
+async function pairWithPastedLink(linkText: string) {
   await openScanner(await startTestPhone(null));
   await pressControl('Paste a pairing link');
   await enterText('Pairing link', linkText);
@@ -28,7 +28,7 @@ async function pairByPasting(linkText: string) {
 
 it('pairs nothing when the desktop refuses a pasted link', async () => {
   const desktop = await startTestDesktop();
-  await pairByPasting(await desktop.createPairingLink());
+  await pairWithPastedLink(await desktop.createPairingLink());
   await screen.findByText('Approve on Studio iMac');
 
   await act(() => desktop.refusePairing());
@@ -42,7 +42,7 @@ it('asks for a new code when another phone has used the link', async () => {
   const linkText = await desktop.createPairingLink();
   await (await startTestPhone(null)).store.dispatch(pairDesktop(parseValidLink(linkText), 'First'));
 
-  await pairByPasting(linkText);
+  await pairWithPastedLink(linkText);
 
   expect(await screen.findByText('This code has been used')).toBeVisible();
   expect(screen.queryByRole('button', {name: 'Pair'})).toBeNull();

@@ -17,7 +17,7 @@ type RequestState = {
   failure?: RequestFailure;
 };
 
-/** After `startPairing`, repeats the pairing request until the desktop decides or stays silent. */
+/** After `startPairing`, repeats the pairing request until it is approved or fails. */
 export function usePairingRequest(link: PairingLink, onPaired: () => void) {
   const dispatch = useAppDispatch();
   const [{phoneName, isAwaitingApproval, failure}, setState] = useState<RequestState>({});

@@ -2,7 +2,7 @@ import type {Template} from '@keychime/protocol';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectTemplates} from '../../../entities/template';
 
-function takesSharedText({blanks, shareTypes}: Template): boolean {
+function canReceiveSharedText({blanks, shareTypes}: Template): boolean {
   return (
     shareTypes.includes('text') &&
     blanks.some(({source, type}) => source === 'shared' && type !== 'photo')
@@ -16,5 +16,7 @@ function takesSharedText({blanks, shareTypes}: Template): boolean {
 export const selectMessageTemplates = createSelector(selectTemplates, templates =>
   templates
     .filter(({isAction}) => !isAction)
-    .sort((left, right) => Number(takesSharedText(right)) - Number(takesSharedText(left))),
+    .sort(
+      (left, right) => Number(canReceiveSharedText(right)) - Number(canReceiveSharedText(left)),
+    ),
 );

@@ -13,15 +13,15 @@ const startSearchApp = setUpSampleDesktop(directory => {
   truncateSync(`${directory}/Showreel.mov`, MAX_DOWNLOAD_BYTES + 1);
 });
 
-async function searchFor(query: string) {
+async function submitSearchQuery(query: string) {
   const app = await startSearchApp();
   await openDesktopTab(app);
   await enterText('Search your desktop', query);
   return app;
 }
 
-it('says that a script was only revealed after Open on desktop', async () => {
-  const {listEffects} = await searchFor('deploy');
+it('reports that a script was only revealed after Open on desktop', async () => {
+  const {listEffects} = await submitSearchQuery('deploy');
 
   await pressControl('Open on desktop');
 
@@ -30,7 +30,7 @@ it('says that a script was only revealed after Open on desktop', async () => {
 });
 
 it('offers no download for a file above the size limit', async () => {
-  await searchFor('showreel');
+  await submitSearchQuery('showreel');
 
   await pressControl('Open here');
 
@@ -40,7 +40,7 @@ it('offers no download for a file above the size limit', async () => {
 
 describe('a download that has received one of two chunks', () => {
   async function startPartialDownload() {
-    const app = await searchFor('poster');
+    const app = await submitSearchQuery('poster');
     let chunkCount = 0;
     const delayedReply = delayReply(
       app,

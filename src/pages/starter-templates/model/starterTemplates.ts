@@ -8,7 +8,7 @@ type StarterText = {
   questions: Record<string, string>;
 };
 
-/** A blank is required text unless `blankFields` says otherwise. */
+/** A blank is required text unless `blankFields` overrides it. */
 function createStarter(
   {questions, ...text}: StarterText,
   blankFields: Record<string, Partial<BlankDraft>>,

@@ -78,7 +78,7 @@ it('marks both templates that have one keyword', async () => {
   expect(screen.getAllByText(/Another template has this keyword/)).toHaveLength(2);
 });
 
-it('reports a damaged record', async () => {
+it('shows a banner when a stored record is damaged', async () => {
   const {services} = await startWithTemplates(DRAFTS);
   await services.storage.setMany({'template/damaged': '{'});
 

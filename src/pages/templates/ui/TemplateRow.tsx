@@ -9,7 +9,7 @@ import {useAppSelector} from '../../../shared/lib';
 import {useAppNavigation} from '../../../shared/navigation';
 import {Notice, RowPressable} from '../../../shared/ui';
 import {useFavoriteMoves} from '../model/useFavoriteMoves';
-import {BoltButton} from './BoltButton';
+import {RunActionButton} from './RunActionButton';
 import {DragHandle} from './DragHandle';
 
 type Props = {template: Template; isDraggable?: boolean; onOpenMenu(template: Template): void};
@@ -41,13 +41,13 @@ export const TemplateRow = memo(function TemplateRow({template, isDraggable, onO
         accessibilityActions={actions.map(({label}) => ({name: label, label}))}
         onAccessibilityAction={runAccessibilityAction}
         style={styles.summary}>
-        <TemplateSummary template={template} showsBolt={template.isAction && !isRunnable}>
+        <TemplateSummary template={template} showsActionIcon={template.isAction && !isRunnable}>
           {hasKeywordConflict && (
             <Notice icon="warning-box" text={t('templates.keywordConflict')} />
           )}
         </TemplateSummary>
       </RowPressable>
-      {isRunnable && <BoltButton template={template} onFill={openFillSheet} />}
+      {isRunnable && <RunActionButton template={template} onFill={openFillSheet} />}
       {isDraggable && (
         <DragHandle label={t('templates.reorder', {title: template.title})} onActivate={openMenu} />
       )}

@@ -37,7 +37,7 @@ it('reports a damaged record once after repeated reads', async () => {
   expect(Object.keys(await readDamagedRecords(storage))).toHaveLength(1);
 });
 
-it('reads past an already copied damaged record when the storage is full', async () => {
+it('skips an already copied damaged record when the storage is full', async () => {
   const storage = createMemoryStorage();
   await notes.writeRecords(storage, [{id: 'a'}]);
   await storage.setMany({'note/b': '{'});

@@ -9,9 +9,9 @@ const DELIMITER_DECLARATION = /^"?sep=(.)"?(?=\n)/;
 /** Rates how much the rows look like an abbreviation, a content and an optional label. */
 function scoreDelimiter(text: string, delimiter: string): number {
   const {data, errors} = Papa.parse<string[]>(text, {delimiter, preview: SAMPLE_ROW_COUNT});
-  const plausibleRows = data.filter(([first = '', second]) => /^\S+$/.test(first.trim()) && second);
+  const candidateRows = data.filter(([first = '', second]) => /^\S+$/.test(first.trim()) && second);
   const completeRows = data.filter(row => row.length === 3);
-  return plausibleRows.length + completeRows.length - errors.length;
+  return candidateRows.length + completeRows.length - errors.length;
 }
 
 // Papa Parse compares only field counts, so it mistakes a keyword prefix `;` for the delimiter.

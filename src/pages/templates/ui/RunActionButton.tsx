@@ -7,7 +7,7 @@ import {useAppNavigation} from '../../../shared/navigation';
 import {IconCircle, Spinner, SpringPressable} from '../../../shared/ui';
 
 /** Runs `template` on the desktop, or calls `onFill` if a required blank cannot fill itself. */
-export function BoltButton({template, onFill}: {template: Template; onFill(): void}) {
+export function RunActionButton({template, onFill}: {template: Template; onFill(): void}) {
   const navigation = useAppNavigation();
   const {isRunning, runAction, retryDialog} = useActionRunner({
     onFill,
