@@ -20,6 +20,7 @@ export function combineGroups(groups: [AlarmGroup, ...AlarmGroup[]]): AlarmGroup
     ...firstGroup,
     alarmIds: sortedGroups.flatMap(({alarmIds}) => alarmIds),
     latestSnoozeAt: snoozeLimits.length > 0 ? Math.min(...snoozeLimits) : firstGroup.latestSnoozeAt,
+    isVibrateOnly: sortedGroups.every(({isVibrateOnly}) => isVibrateOnly),
     title: [...new Set(sortedGroups.map(({title}) => title))].join(', '),
     events: [...eventsByText.values()].map(([event]) => event),
     joinUrl: sortedGroups.find(({joinUrl}) => joinUrl)?.joinUrl,
