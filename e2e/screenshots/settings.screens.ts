@@ -48,3 +48,19 @@ test.describe('storage faults', () => {
     await captureScreen(app, 'startup-failed');
   });
 });
+
+test.describe('render faults', () => {
+  test.use({expectedConsoleError: /Render failed/});
+
+  test('captures the error boundary after a render error', async ({app}) => {
+    await app.launchEmpty();
+    await app.page.evaluate(() => {
+      window.preview.services.views.HighlightedTextInput = () => {
+        throw new Error('Render failed');
+      };
+    });
+    await app.pressButton('Create your first template');
+    await expect(app.getText('Something went wrong')).toBeVisible();
+    await captureScreen(app, 'error-boundary-default');
+  });
+});
