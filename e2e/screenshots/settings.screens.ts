@@ -52,8 +52,8 @@ test.describe('storage faults', () => {
 test.describe('render faults', () => {
   test.use({expectedConsoleError: /Render failed/});
 
-  test('captures the error boundary after a render error', async ({app}) => {
-    await app.launchEmpty();
+  test('shows the error boundary after a render error', async ({app}) => {
+    await app.launchEmptyApp();
     await app.page.evaluate(() => {
       window.preview.services.views.HighlightedTextInput = () => {
         throw new Error('Render failed');

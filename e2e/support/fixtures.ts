@@ -7,15 +7,8 @@ import {createHostsConfig} from '../../dev/server/createHostsConfig';
 import {startDevHosts, type DesktopControls, type DevHosts} from '../../dev/server/startDevHosts';
 import {PhoneApp} from './PhoneApp';
 
-/** Console output that comes from the browser or from a library's web build, never from a phone. */
-const BROWSER_ONLY_MESSAGES = [
-  // Chromium logs each HTTP error status.
-  /^Failed to load resource/,
-  // react-native-web, for the animations of Paper.
-  /^Animated: `useNativeDriver` is not supported/,
-  // The web build of bottom-sheet, for each text input.
-  /^could not find scrollable ref!$/,
-];
+/** Chromium logs each HTTP error status. */
+const HTTP_ERROR_MESSAGE = /^Failed to load resource/;
 
 type Fixtures = {
   /** Set with `test.use` to start a desktop daemon for each test. */
@@ -61,7 +54,7 @@ export const test = baseTest.extend<Fixtures>({
 
   app: async ({page, expectedConsoleError}, provide) => {
     const ignoredPatterns = [
-      ...BROWSER_ONLY_MESSAGES,
+      HTTP_ERROR_MESSAGE,
       ...(expectedConsoleError ? [expectedConsoleError] : []),
     ];
     const messages: string[] = [];

@@ -59,7 +59,7 @@ export function TransferSection({preview}: SectionProps) {
           </button>
         </>
       )}
-      <p>Send nearby delivers to this preview’s other tabs.</p>
+      <p>Send nearby delivers to this preview’s other tabs, which share its storage.</p>
     </Section>
   );
 }
