@@ -38,7 +38,7 @@ test('a subscription bought away from home searches through the relay', async ({
 
   await searchForBooking(app);
 
-  expect((await relayResponse).status()).toBe(202);
+  expect((await relayResponse).ok()).toBe(true);
 });
 
 test('no request or envelope of a full run contains calendar data', async ({

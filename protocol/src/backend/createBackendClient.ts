@@ -1,6 +1,6 @@
 import {type BackendClientOptions, createBackendTransport} from './backendTransport';
 import {deriveDesktopId, deriveReplyId, generateBackendSecret} from './identifiers';
-import {RELAY_CONTENT_TYPE, RELAY_HEADERS} from './relayFormat';
+import {RELAY_CONTENT_TYPE, RELAY_HEADERS, RELAY_WAIT_PREFERENCE} from './relayFormat';
 import {
   type ExchangeRateResponse,
   exchangeRateResponseSchema,
@@ -75,18 +75,21 @@ export function createBackendClient(options: BackendClientOptions): BackendClien
       runExchange(async sendRequest => {
         const path = `/relay/${encodeURIComponent(desktopId)}`;
         const replySecret = generateBackendSecret();
-        await sendRequest(path, {
+        const postResponse = await sendRequest(path, {
           method: 'POST',
           headers: {
             authorization: `Bearer ${token}`,
             'content-type': RELAY_CONTENT_TYPE,
+            prefer: RELAY_WAIT_PREFERENCE,
             [RELAY_HEADERS.replyId]: deriveReplyId(replySecret),
           },
           body: new Uint8Array(envelope),
         });
-        const response = await sendRequest(`${path}/inbox`, {
-          headers: {[RELAY_HEADERS.replySecret]: replySecret},
-        });
+        const inboxRequest = {headers: {[RELAY_HEADERS.replySecret]: replySecret}};
+        const response =
+          postResponse.status === 202
+            ? await sendRequest(`${path}/inbox`, inboxRequest)
+            : postResponse;
         return new Uint8Array(await response.arrayBuffer());
       }),
 

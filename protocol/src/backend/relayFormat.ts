@@ -15,5 +15,11 @@ export const RELAY_HEADERS = {
   connectionId: 'keychime-connection-id',
 } as const;
 
+/** How long the relay holds a POST that has `RELAY_WAIT_PREFERENCE`, before it answers 202. */
+export const RELAY_WAIT_MS = 1000;
+
+/** The `Prefer` header (RFC 7240) that asks for a fast reply in the response to the POST. */
+export const RELAY_WAIT_PREFERENCE = `wait=${RELAY_WAIT_MS / 1000}`;
+
 /** The text frame that the wake WebSocket delivers. */
 export const WAKE_FRAME = 'wake';

@@ -1,4 +1,4 @@
-import {BackendError, REPLY_ID_LENGTH} from '@keychime/protocol';
+import {BackendError, RELAY_WAIT_MS, REPLY_ID_LENGTH} from '@keychime/protocol';
 import type {WebSocket} from 'ws';
 import {replaceConnection} from '../http/replaceConnection';
 
@@ -19,6 +19,9 @@ type DesktopIdentity = {
 
 type DesktopConnection = DesktopIdentity & {socket: WebSocket; exchangeCount: number};
 
+/** The response envelope, or the reason why there is none. */
+type ExchangeResult = Buffer | BackendError;
+
 /** One request, from its arrival until the phone has its reply or `replyTimeoutMs` has passed. */
 type Exchange = {
   connection: DesktopConnection;
@@ -26,14 +29,24 @@ type Exchange = {
   byteCount: number;
   isRequestFlushed: boolean;
   reply: Buffer | null;
-  /** Set while the phone waits. Receives null if no reply will come. */
-  resolveWait: ((reply: Buffer | null) => void) | null;
+  /** Set while the phone waits. */
+  handleResult: ((result: ExchangeResult) => void) | null;
 };
 
-function sendRequest(exchange: Exchange, frame: Buffer): void {
-  exchange.connection.socket.send(frame, () => {
+function sendRequest(exchange: Exchange, replyId: string, envelope: Buffer): void {
+  exchange.connection.socket.send(Buffer.concat([Buffer.from(replyId, 'latin1'), envelope]), () => {
     exchange.isRequestFlushed = true;
   });
+}
+
+function getResult({reply}: Exchange): ExchangeResult {
+  if (reply === null) {
+    return new BackendError('timeout', 'The request was forwarded, but no reply arrived');
+  }
+  if (reply.length === 0) {
+    return new BackendError('envelopeRejected', 'The desktop could not open the envelope');
+  }
+  return reply;
 }
 
 /** Matches phones' requests with the replies of the desktops connected to this process. */
@@ -82,35 +95,43 @@ export class Relay {
       byteCount: envelope.length,
       isRequestFlushed: false,
       reply: null,
-      resolveWait: null,
+      handleResult: null,
     };
+    this.scheduleWrite(() => sendRequest(exchange, replyId, envelope));
     this.exchanges.set(replyId, exchange);
     this.bufferedBytes += envelope.length;
     connection.exchangeCount++;
-    // Joins the batch of socket writes that `deferResponse` makes of the HTTP responses.
-    setImmediate(sendRequest, exchange, Buffer.concat([Buffer.from(replyId, 'latin1'), envelope]));
   }
 
-  /** Returns the reply once. A second call for the same `replyId` throws `notFound`. */
-  async takeReply(desktopId: string, replyId: string): Promise<Buffer> {
-    const exchange = this.exchanges.get(replyId);
-    if (exchange?.connection.desktopId !== desktopId || exchange.resolveWait !== null) {
-      throw new BackendError('notFound', 'No pending request has this reply secret');
+  /** Passes the result to `handleResult` once. A second call for `replyId` throws `notFound`. */
+  takeResult(
+    desktopId: string,
+    replyId: string,
+    handleResult: (result: ExchangeResult) => void,
+  ): void {
+    const exchange = this.getUnclaimedExchange(desktopId, replyId);
+    exchange.handleResult = handleResult;
+    const {socket} = exchange.connection;
+    if (exchange.reply !== null || socket.readyState === socket.CLOSED) {
+      this.endExchange(replyId, exchange);
     }
-    const reply = await new Promise<Buffer | null>(resolve => {
-      exchange.resolveWait = resolve;
-      const {socket} = exchange.connection;
-      if (exchange.reply !== null || socket.readyState === socket.CLOSED) {
-        this.endExchange(replyId, exchange);
-      }
+  }
+
+  /** Like `takeResult`, but passes null after `RELAY_WAIT_MS` and leaves the result unclaimed. */
+  takeFastResult(
+    desktopId: string,
+    replyId: string,
+    handleResult: (result: ExchangeResult | null) => void,
+  ): void {
+    const exchange = this.getUnclaimedExchange(desktopId, replyId);
+    const timer = setTimeout(() => {
+      exchange.handleResult = null;
+      handleResult(null);
+    }, RELAY_WAIT_MS);
+    this.takeResult(desktopId, replyId, result => {
+      handleResult(result);
+      clearTimeout(timer);
     });
-    if (reply === null) {
-      throw new BackendError('timeout', 'The request was forwarded, but no reply arrived');
-    }
-    if (reply.length === 0) {
-      throw new BackendError('envelopeRejected', 'The desktop could not open the envelope');
-    }
-    return reply;
   }
 
   /** Refuses new requests and resolves when those in progress have ended. */
@@ -134,6 +155,26 @@ export class Relay {
     return connection;
   }
 
+  private getUnclaimedExchange(desktopId: string, replyId: string): Exchange {
+    const exchange = this.exchanges.get(replyId);
+    if (exchange?.connection.desktopId !== desktopId || exchange.handleResult !== null) {
+      throw new BackendError('notFound', 'No pending request has this reply secret');
+    }
+    return exchange;
+  }
+
+  /**
+   * While other exchanges are in progress, batches socket writes after the event loop's reads,
+   * which saves CPU time. An idle relay writes at once.
+   */
+  private scheduleWrite(write: () => void): void {
+    if (this.exchanges.size === 0) {
+      write();
+    } else {
+      setImmediate(write);
+    }
+  }
+
   private receiveFrame(connection: DesktopConnection, frame: Buffer): void {
     const replyId = frame.toString('latin1', 0, REPLY_ID_LENGTH);
     const exchange = this.exchanges.get(replyId);
@@ -145,14 +186,14 @@ export class Relay {
     this.bufferedBytes += exchange.reply.length;
     // Small requests can have large replies, so admitting requests alone does not bound memory.
     const isBufferFull = this.bufferedBytes - exchange.byteCount >= this.limits.maxBufferedBytes;
-    if (exchange.resolveWait !== null || isBufferFull) {
+    if (exchange.handleResult !== null || isBufferFull) {
       this.endExchange(replyId, exchange);
     }
   }
 
   private endUnansweredExchanges(connection: DesktopConnection): void {
     for (const [replyId, exchange] of this.exchanges) {
-      if (exchange.connection === connection && exchange.resolveWait !== null) {
+      if (exchange.connection === connection && exchange.handleResult !== null) {
         this.endExchange(replyId, exchange);
       }
     }
@@ -171,7 +212,10 @@ export class Relay {
     this.exchanges.delete(replyId);
     this.bufferedBytes -= exchange.byteCount;
     exchange.connection.exchangeCount--;
-    exchange.resolveWait?.(exchange.reply);
+    const {handleResult} = exchange;
+    if (handleResult !== null) {
+      this.scheduleWrite(() => handleResult(getResult(exchange)));
+    }
     if (this.exchanges.size === 0) {
       this.resolveDrain?.();
     }

@@ -6,8 +6,9 @@ import {
   MAX_RELAY_ENVELOPE_BYTES,
   RELAY_CONTENT_TYPE,
   RELAY_HEADERS,
+  RELAY_WAIT_PREFERENCE,
 } from '@keychime/protocol';
-import type {FastifyInstance, FastifyRequest, onSendHookHandler} from 'fastify';
+import type {FastifyInstance, FastifyRequest} from 'fastify';
 import type {RelayTokens} from '../entitlements/createRelayTokens';
 import {limitReceivedBytes} from '../http/limitReceivedBytes';
 import type {SocketPool} from '../http/SocketPool';
@@ -37,11 +38,6 @@ function getSecretHeader(request: FastifyRequest, name: string): string {
   return result.data;
 }
 
-/** Batches the socket writes of concurrent requests after their reads, which saves CPU time. */
-const deferResponse: onSendHookHandler = (_request, _reply, _payload, done) => {
-  setImmediate(done);
-};
-
 export function registerRelayRoutes(app: FastifyInstance, options: RelayRouteOptions): void {
   const {relay, tokens, socketPool, requestsPerMinute} = options;
 
@@ -57,31 +53,32 @@ export function registerRelayRoutes(app: FastifyInstance, options: RelayRouteOpt
       config: {rateLimit: {max: requestsPerMinute * RELAY_RATE_FACTOR}},
       // Before the body is read, so that an anonymous client cannot make the server buffer one.
       preParsing: request => tokens.assertPhonePaid(getBearerToken(request)),
-      onSend: deferResponse,
     },
     (request, reply) => {
       if (!Buffer.isBuffer(request.body)) {
         throw new BackendError('unsupportedMediaType', `The body must be ${RELAY_CONTENT_TYPE}`);
       }
       const replyId = getSecretHeader(request, RELAY_HEADERS.replyId);
-      relay.forwardRequest(request.params.desktopId, replyId, request.body);
-      reply.code(202).send();
+      const {desktopId} = request.params;
+      relay.forwardRequest(desktopId, replyId, request.body);
+      if (request.headers.prefer === RELAY_WAIT_PREFERENCE) {
+        // A result in this response saves the phone the network round trip to the inbox.
+        relay.takeFastResult(desktopId, replyId, result =>
+          result === null ? reply.code(202).send() : reply.send(result),
+        );
+      } else {
+        reply.code(202).send();
+      }
     },
   );
 
   // Only a request that the route above has counted can wait here, so this needs no rate limit.
-  app.get<RelayRoute>(
-    '/relay/:desktopId/inbox',
-    {config: {rateLimit: false}, onSend: deferResponse},
-    async (request, reply) => {
-      const replySecret = getSecretHeader(request, RELAY_HEADERS.replySecret);
-      // Equals deriveReplyId(replySecret), with the faster native hash.
-      const replyId = hash('sha256', Buffer.from(replySecret, 'base64url'), 'base64url');
-      const envelope = await relay.takeReply(request.params.desktopId, replyId);
-      reply.header('content-type', RELAY_CONTENT_TYPE);
-      return envelope;
-    },
-  );
+  app.get<RelayRoute>('/relay/:desktopId/inbox', {config: {rateLimit: false}}, (request, reply) => {
+    const replySecret = getSecretHeader(request, RELAY_HEADERS.replySecret);
+    // Equals deriveReplyId(replySecret), with the faster native hash.
+    const replyId = hash('sha256', Buffer.from(replySecret, 'base64url'), 'base64url');
+    relay.takeResult(request.params.desktopId, replyId, result => reply.send(result));
+  });
 
   app.route<RelayRoute>({
     method: 'GET',

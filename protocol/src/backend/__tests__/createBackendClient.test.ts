@@ -40,12 +40,27 @@ it.each([
   });
 });
 
+it('returns a reply in the response to the POST without reading the inbox', async () => {
+  const fetch = jest.fn(async () => new Response(new Uint8Array([7])));
+
+  expect(await createClient(fetch).relayEnvelope(RELAY_REQUEST)).toEqual(new Uint8Array([7]));
+  expect(fetch).toHaveBeenCalledTimes(1);
+});
+
+it('reads the reply from the inbox after a 202', async () => {
+  const client = createClient(async url =>
+    url.endsWith('/inbox') ? new Response(new Uint8Array([7])) : new Response(null, {status: 202}),
+  );
+
+  expect(await client.relayEnvelope(RELAY_REQUEST)).toEqual(new Uint8Array([7]));
+});
+
 it('rejects with timeout when the two relay requests take 6 seconds each', async () => {
   jest.useFakeTimers();
   const client = createClient(
     (_url, {signal}) =>
       new Promise((resolve, reject) => {
-        setTimeout(() => resolve(new Response()), 6000);
+        setTimeout(() => resolve(new Response(null, {status: 202})), 6000);
         signal?.addEventListener('abort', reject);
       }),
   );

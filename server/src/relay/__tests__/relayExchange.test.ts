@@ -5,6 +5,7 @@ import {
   deriveReplyId,
   generateBackendSecret,
   MAX_RELAY_ENVELOPE_BYTES,
+  RELAY_WAIT_PREFERENCE,
 } from '@keychime/protocol';
 import {openDesktopSocket} from '../../../../test/backend/testSockets';
 import {waitUntil} from '../../../../test/backend/waitUntil';
@@ -20,6 +21,52 @@ it('answers 202 to a request and returns its reply from the inbox once', async (
   expect(postResponse.status).toBe(202);
   expect(new Uint8Array(await inboxResponse.arrayBuffer())).toEqual(ENVELOPE);
   expect((await readInbox()).status).toBe(404);
+});
+
+describe('with the wait preference', () => {
+  const headers = {prefer: RELAY_WAIT_PREFERENCE};
+
+  it('returns a fast reply in the response to the POST', async () => {
+    const {desktop, postEnvelope} = await setUpRelay();
+    desktop.echoRequests();
+
+    const response = await postEnvelope(headers);
+
+    expect(response.status).toBe(200);
+    expect(response.headers.get('content-type')).toBe('application/octet-stream');
+    expect(new Uint8Array(await response.arrayBuffer())).toEqual(ENVELOPE);
+  });
+
+  it('does not return a fast reply again from the inbox', async () => {
+    const {desktop, postEnvelope, readInbox} = await setUpRelay();
+    desktop.echoRequests();
+
+    await postEnvelope(headers);
+
+    expect((await readInbox()).status).toBe(404);
+  });
+
+  it('answers 202 before a slow reply, and returns that reply from the inbox', async () => {
+    const {desktop, postEnvelope, readInbox} = await setUpRelay();
+
+    const [postResponse, [frame]] = await Promise.all([
+      postEnvelope(headers),
+      once(desktop.socket, 'message'),
+    ]);
+    desktop.socket.send(frame);
+
+    expect(postResponse.status).toBe(202);
+    expect(new Uint8Array(await (await readInbox()).arrayBuffer())).toEqual(ENVELOPE);
+  });
+
+  it('returns envelopeRejected in the response to the POST', async () => {
+    const {desktop, postEnvelope, replyId} = await setUpRelay();
+    desktop.socket.on('message', () => desktop.socket.send(Buffer.from(replyId)));
+
+    const response = await postEnvelope(headers);
+
+    expect(await response.json()).toMatchObject({code: 'envelopeRejected'});
+  });
 });
 
 it('relays an envelope of exactly 1 MiB in both directions', async () => {

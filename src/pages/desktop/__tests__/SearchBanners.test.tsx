@@ -38,7 +38,7 @@ it('names the desktop after a 402 for the desktop', async () => {
 it('shows Desktop not reachable after the relay reports a timeout', async () => {
   const app = await startRelayedApp();
   app.transport.fetch = async (input, init) =>
-    String(input).endsWith('/inbox')
+    String(input).includes('/relay/')
       ? Response.json({code: 'timeout', message: ''}, {status: 504})
       : fetch(input, init);
 
