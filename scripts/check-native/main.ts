@@ -2,6 +2,7 @@ import path from 'node:path';
 import {checkImports} from './android/checkImports';
 import {checkKeyboardIsOffline} from './android/checkKeyboardIsOffline';
 import {checkManifests} from './android/checkManifests';
+import {checkMissingImports} from './android/checkMissingImports';
 import {checkResources} from './android/checkResources';
 import {checkTurboModules} from './android/checkTurboModules';
 import {testCore} from './android/testCore';
@@ -18,6 +19,7 @@ const CHECKS: Record<string, () => string[] | Promise<string[]>> = {
   'Android core: compilation and JUnit tests': testCore,
   'Android: ktlint': () => runCommand('ktlint', ['--relative', 'android/*/src/**/*.kt']),
   'Android: imports': checkImports,
+  'Android: missing imports': checkMissingImports,
   'Android: TurboModules': () => checkTurboModules(codegenDirectory),
   'Android: manifest components': checkManifests,
   'Android: resource references': checkResources,
