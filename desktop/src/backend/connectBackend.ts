@@ -2,6 +2,7 @@ import {backendUrlSchema, createBackendClient, deriveDesktopId} from '@keychime/
 import type {EnvelopeHandler} from '../link/EnvelopeHandler';
 import {DesktopLicence, type LicenceStatus} from './DesktopLicence';
 import {RelayConnection} from './RelayConnection';
+import {retryBackendCall} from './retryBackendCall';
 
 const DEFAULT_CHECK_INTERVAL_MS = 15_000;
 
@@ -25,7 +26,7 @@ export type BackendConnection = {
    * with a `BackendError` and keeps the previous key if it is invalid, expired or not verifiable.
    */
   activateLicence(licenceKey: string): Promise<BackendStatus>;
-  /** Notifies the phone at `wakeAddress` that a pass arrived. Rejects with a `BackendError`. */
+  /** Notifies the phone at `wakeAddress` that a pass arrived, and retries a transient failure. */
   notifyWakeAddress(wakeAddress: string): Promise<void>;
   close(): void;
 };
@@ -44,6 +45,7 @@ export function connectBackend(options: BackendOptions): BackendConnection {
     handleEnvelope,
     checkIntervalMs: options.checkIntervalMs ?? DEFAULT_CHECK_INTERVAL_MS,
   });
+  const shutdown = new AbortController();
 
   function getStatus(): BackendStatus {
     return {isConnected: relay.isOpen(), licence: licence.getStatus()};
@@ -58,7 +60,11 @@ export function connectBackend(options: BackendOptions): BackendConnection {
       await relay.replaceSocket();
       return getStatus();
     },
-    notifyWakeAddress: client.notifyWakeAddress,
-    close: () => relay.close(),
+    notifyWakeAddress: address =>
+      retryBackendCall(() => client.notifyWakeAddress(address), shutdown.signal),
+    close() {
+      shutdown.abort();
+      relay.close();
+    },
   };
 }
