@@ -1,4 +1,5 @@
 export * from './backend';
+export * from './letterReplacements';
 export * from './link';
 export * from './pass';
 export * from './search';

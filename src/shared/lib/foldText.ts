@@ -1,13 +1,8 @@
-/** Characters without a Unicode decomposition, and the quotation marks that iOS substitutes. */
+import {LETTER_REPLACEMENTS} from '@keychime/protocol';
+
 const REPLACEMENTS: Record<string, string> = {
-  æ: 'ae',
-  đ: 'd',
-  ı: 'i',
-  ł: 'l',
-  ø: 'o',
-  œ: 'oe',
-  ß: 'ss',
-  ς: 'σ',
+  ...LETTER_REPLACEMENTS,
+  // The quotation marks that iOS substitutes.
   '‘': "'",
   '’': "'",
   '“': '"',

@@ -1,3 +1,5 @@
+import {LETTER_REPLACEMENTS} from '@keychime/protocol';
+
 const UNSPACED_SCRIPTS = ['Han', 'Hiragana', 'Katakana', 'Thai', 'Lao', 'Khmer', 'Myanmar'];
 const UNSPACED_CHARACTER_PATTERN = new RegExp(
   `[${UNSPACED_SCRIPTS.map(name => `\\p{sc=${name}}`).join('')}ー]`,
@@ -8,20 +10,6 @@ const CLUSTER_PATTERN = /\P{ASCII}(?:\p{M}|[\uff9e\uff9f\u1160-\u11ff]){0,8}/gu;
 const SEPARATOR_PATTERN = /[^\p{L}\p{N}\p{M}]|\p{Variation_Selector}/gu;
 /** Latin, Greek and Cyrillic accents, and the optional vowel marks of Hebrew and Arabic. */
 const ACCENT_PATTERN = /[\u0300-\u036f\u0591-\u05c7\u064b-\u065f]/g;
-
-/** Letters that have no Unicode decomposition but are typed as these plain letters. */
-const LETTER_REPLACEMENTS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  œ: 'oe',
-  ø: 'o',
-  ł: 'l',
-  đ: 'd',
-  ð: 'd',
-  þ: 'th',
-  ı: 'i',
-  ς: 'σ',
-};
 const REPLACED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join('')}]`, 'g');
 
 /** The contents of a character class that matches a token character in lower-case folded text. */

@@ -4,6 +4,7 @@ it.each([
   ['Café', 'cafe'],
   ['Łódź', 'lodz'],
   ['Tromsø', 'tromso'],
+  ['Þórður', 'thordur'],
   ['Straße', 'strasse'],
   ['I’m', "i'm"],
   ['ΟΔΌΣ', 'οδοσ'],
