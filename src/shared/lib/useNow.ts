@@ -7,11 +7,15 @@ function subscribeToTicks(onTick: () => void) {
   return () => clearInterval(timer);
 }
 
-/** Returns the time rounded down to `resolutionMs`, and renders again only when that changes. */
-export function useNow(resolutionMs: number): number {
+/** Returns `selectValue(now)`, and renders again only when that changes. */
+export function useClockValue<Value extends number | boolean>(
+  selectValue: (now: number) => Value,
+): Value {
   const {clock} = useServices();
-  return useSyncExternalStore(
-    subscribeToTicks,
-    () => Math.floor(clock.getNow() / resolutionMs) * resolutionMs,
-  );
+  return useSyncExternalStore(subscribeToTicks, () => selectValue(clock.getNow()));
+}
+
+/** Returns the time rounded down to `resolutionMs`. */
+export function useNow(resolutionMs: number): number {
+  return useClockValue(now => Math.floor(now / resolutionMs) * resolutionMs);
 }

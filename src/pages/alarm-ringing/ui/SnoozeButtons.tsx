@@ -1,11 +1,11 @@
-import {millisecondsInMinute, millisecondsInSecond} from 'date-fns/constants';
+import {millisecondsInMinute} from 'date-fns/constants';
 import {StyleSheet, View} from 'react-native';
 import {formatMinutes, getSnoozeDurations, SNOOZE_MINUTES} from '../../../entities/alarm';
 import {useHaptics} from '../../../entities/settings';
 import {snoozeAlarmGroup} from '../../../features/schedule-alarms';
 import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
-import {formatTime, useAppDispatch, useNow, useRegionalSettings} from '../../../shared/lib';
+import {formatTime, useAppDispatch, useClockValue, useRegionalSettings} from '../../../shared/lib';
 import {useServices} from '../../../shared/services';
 import {Button, Stack, Text, useErrorReporting} from '../../../shared/ui';
 
@@ -17,11 +17,11 @@ export function SnoozeButtons({groupId, latestSnoozeAt}: Props) {
   const playHaptic = useHaptics();
   const regionalSettings = useRegionalSettings();
   const {clock} = useServices();
-  const now = useNow(millisecondsInSecond);
-  if (now >= latestSnoozeAt) {
+  const canSnooze = useClockValue(now => now < latestSnoozeAt);
+  const maxMinutes = useClockValue(now => Math.max(0, ...getSnoozeDurations(now, latestSnoozeAt)));
+  if (!canSnooze) {
     return null;
   }
-  const permittedMinutes = getSnoozeDurations(now, latestSnoozeAt);
 
   function snoozeUntil(instant: number) {
     playHaptic('impact');
@@ -43,7 +43,7 @@ export function SnoozeButtons({groupId, latestSnoozeAt}: Props) {
             variant="secondary"
             label={formatMinutes(minutes)}
             accessibilityLabel={t('alarms.ringing.snoozeFor', {duration: formatMinutes(minutes)})}
-            isDisabled={!permittedMinutes.includes(minutes)}
+            isDisabled={minutes > maxMinutes}
             onPress={() => snoozeUntil(clock.getNow() + minutes * millisecondsInMinute)}
             style={styles.duration}
           />

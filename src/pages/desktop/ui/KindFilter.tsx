@@ -1,4 +1,5 @@
 import {SEARCH_KINDS, type SearchKind} from '@keychime/protocol';
+import {memo} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
@@ -7,7 +8,7 @@ import {Chip} from '../../../shared/ui';
 /** An undefined kind selects all kinds. */
 type Props = {selectedKind?: SearchKind; onChange(kind?: SearchKind): void};
 
-export function KindFilter({selectedKind, onChange}: Props) {
+export const KindFilter = memo(function KindFilter({selectedKind, onChange}: Props) {
   return (
     <View role="radiogroup" aria-label={t('desktop.search.filters')}>
       <ScrollView
@@ -27,7 +28,7 @@ export function KindFilter({selectedKind, onChange}: Props) {
       </ScrollView>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: {gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs + 2},

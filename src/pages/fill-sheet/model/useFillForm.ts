@@ -1,5 +1,5 @@
 import type {Blank, Template} from '@keychime/protocol';
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {findValueIssue, type BlankValues} from '../../../entities/template';
 import type {SharedContent} from '../../../shared/services';
 import {useSourceValues} from './useSourceValues';
@@ -39,6 +39,11 @@ export function useFillForm(
   const [activeKey, setActiveKey] = useState<string>();
   const [showsErrors, setShowsErrors] = useState(false);
 
+  const actions = useMemo(
+    () => ({setActiveKey, setEnteredValue, setLookupValue}),
+    [setEnteredValue, setLookupValue],
+  );
+
   const getPrefilledValue = (blank: Blank) =>
     lookupValues.get(blank.key) || sourceValues.get(blank.key) || getDefaultValue(blank);
   const getValue = (blank: Blank) => enteredValues.get(blank.key) ?? getPrefilledValue(blank);
@@ -52,14 +57,15 @@ export function useFillForm(
   return {
     values: new Map(blanks.map(blank => [blank.key, getOutputValue(blank)])),
     activeKey,
-    setActiveKey,
-    setEnteredValue,
-    setLookupValue,
+    actions,
     getValue,
-    getPrefilledValue,
-    isFromSource: ({key}: Blank) => !enteredValues.has(key) && Boolean(sourceValues.get(key)),
-    getVisibleIssue: (blank: Blank) =>
-      showsErrors ? findValueIssue(blank, getValue(blank)) : undefined,
+    /** The result has only primitive values, so a memoized field can compare them as props. */
+    getFieldState: (blank: Blank) => ({
+      value: getValue(blank),
+      prefilledValue: getPrefilledValue(blank),
+      isFromSource: !enteredValues.has(blank.key) && Boolean(sourceValues.get(blank.key)),
+      issue: showsErrors ? findValueIssue(blank, getValue(blank)) : undefined,
+    }),
     /** Shows all errors and returns the first blank that has one. */
     validateValues(): Blank | undefined {
       setShowsErrors(true);
@@ -72,3 +78,5 @@ export function useFillForm(
 }
 
 export type FillForm = ReturnType<typeof useFillForm>;
+export type FillActions = FillForm['actions'];
+export type FieldState = ReturnType<FillForm['getFieldState']>;

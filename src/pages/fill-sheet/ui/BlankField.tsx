@@ -1,41 +1,41 @@
 import type {Blank} from '@keychime/protocol';
+import {memo} from 'react';
 import {describeSource, getBlankLabel} from '../../../entities/template';
 import {t} from '../../../shared/i18n';
 import {SelectField, SIGNED_NUMBER_KEYBOARD, TextField} from '../../../shared/ui';
-import type {FillForm} from '../model/useFillForm';
+import type {FieldState, FillActions} from '../model/useFillForm';
 import {DateField} from './DateField';
 import {LookupField} from './LookupField';
 import {PhotoField} from './PhotoField';
 
-function getHint(blank: Blank, form: FillForm): string | undefined {
-  if (form.isFromSource(blank)) {
+type Props = FieldState & {blank: Blank; actions: FillActions};
+
+function getHint(blank: Blank, {value, isFromSource}: FieldState): string | undefined {
+  if (isFromSource) {
     return describeSource(blank);
   }
-  return blank.required && !form.getValue(blank) ? t('templates.required') : undefined;
+  return blank.required && !value ? t('templates.required') : undefined;
 }
 
-export function BlankField({blank, form}: {blank: Blank; form: FillForm}) {
-  const issue = form.getVisibleIssue(blank);
-  const setValue = (value: string) => form.setEnteredValue(blank.key, value);
+export const BlankField = memo(function BlankField({blank, actions, ...state}: Props) {
+  const setValue = (value: string) => actions.setEnteredValue(blank.key, value);
   const fieldProps = {
     label: getBlankLabel(blank),
-    hint: getHint(blank, form),
-    error: issue && t(`fill.${issue}`),
-    value: form.getValue(blank),
+    hint: getHint(blank, state),
+    error: state.issue && t(`fill.${state.issue}`),
+    value: state.value,
   };
   const textFieldProps = {
     ...fieldProps,
     onChangeText: setValue,
-    onFocus: () => form.setActiveKey(blank.key),
-    onBlur: () => form.setActiveKey(undefined),
+    onFocus: () => actions.setActiveKey(blank.key),
+    onBlur: () => actions.setActiveKey(undefined),
   };
 
   switch (blank.type) {
     case 'text':
       // A single-line input hides line breaks and drops them at the first edit.
-      return (
-        <TextField {...textFieldProps} multiline={form.getPrefilledValue(blank).includes('\n')} />
-      );
+      return <TextField {...textFieldProps} multiline={state.prefilledValue.includes('\n')} />;
     case 'multiline':
       return <TextField {...textFieldProps} multiline />;
     case 'number':
@@ -56,9 +56,9 @@ export function BlankField({blank, form}: {blank: Blank; form: FillForm}) {
     case 'weather':
     case 'currency':
       return (
-        <LookupField blank={blank} form={form}>
+        <LookupField blank={blank} actions={actions}>
           <TextField {...textFieldProps} />
         </LookupField>
       );
   }
-}
+});

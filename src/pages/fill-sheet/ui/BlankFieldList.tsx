@@ -41,7 +41,7 @@ export function BlankFieldList({blanks, form}: {blanks: Blank[]; form: FillForm}
           key={blank.key}
           onLayout={event => fieldOffsetsRef.current.set(blank.key, event.nativeEvent.layout.y)}
           style={styles.field}>
-          <BlankField blank={blank} form={form} />
+          <BlankField blank={blank} actions={form.actions} {...form.getFieldState(blank)} />
         </View>
       ))}
     </ScrollView>

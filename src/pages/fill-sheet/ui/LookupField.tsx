@@ -7,19 +7,19 @@ import {sizes, spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
 import {formatDecimal, parseDecimal, useRegionalSettings} from '../../../shared/lib';
 import {createThemedStyles, Stack, TextField} from '../../../shared/ui';
-import type {FillForm} from '../model/useFillForm';
+import type {FillActions} from '../model/useFillForm';
 import {useLookup} from '../model/useLookup';
 import {LookupStatus} from './LookupStatus';
 
 type Props = {
   blank: Blank;
-  form: FillForm;
+  actions: FillActions;
   /** The text field of the value, which also takes manual entry. */
   children: ReactNode;
 };
 
 /** A weather or currency blank with the parameters of its look-up. */
-export function LookupField({blank, form, children}: Props) {
+export function LookupField({blank, actions, children}: Props) {
   const styles = useStyles();
   const {locale} = useRegionalSettings();
   const [parameters, setParameters] = useState({
@@ -37,12 +37,12 @@ export function LookupField({blank, form, children}: Props) {
       ? formatCachedValue(lookup.entry, currentBlank, locale)
       : undefined;
 
-  const {setLookupValue} = form;
+  const {setLookupValue} = actions;
   useEffect(() => setLookupValue(blank.key, lookupValue), [blank.key, lookupValue, setLookupValue]);
 
   function updateParameters(changes: Partial<typeof parameters>) {
     setParameters({...parameters, ...changes});
-    form.setEnteredValue(blank.key, undefined);
+    actions.setEnteredValue(blank.key, undefined);
   }
 
   return (

@@ -5,7 +5,7 @@ import {
   type Template,
   type TemplateDraft,
 } from '@keychime/protocol';
-import {useRef, useState} from 'react';
+import {useCallback, useRef, useState} from 'react';
 import {
   addTemplates,
   editTemplate,
@@ -66,6 +66,10 @@ export function useTemplateForm(templateId?: string, shareType?: ShareType) {
   const [draft, setDraft] = useState(initialDraft);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const selectionRef = useRef<TextSelection>(undefined);
+  const updateDraft = useCallback(
+    (changes: Partial<TemplateDraft>) => setDraft(current => ({...current, ...changes})),
+    [],
+  );
 
   const normalizedDraft = normalizeDraft(draft);
   const issues = validateTemplate(normalizedDraft, usedKeywords);
@@ -80,8 +84,7 @@ export function useTemplateForm(templateId?: string, shareType?: ShareType) {
     isSaveBlocked: isSubmitted && issues.length > 0,
     /** Until the first save attempt, only unmatched tokens are reported. */
     visibleIssues: issues.filter(issue => isSubmitted || issue.code === 'tokenUnmatched'),
-    updateDraft: (changes: Partial<TemplateDraft>) =>
-      setDraft(current => ({...current, ...changes})),
+    updateDraft,
     setDraft,
     setBodySelection(selection: TextSelection) {
       selectionRef.current = selection;

@@ -1,11 +1,11 @@
-import {StyleSheet, View} from 'react-native';
+import type {TemplateDraft} from '@keychime/protocol';
+import {memo} from 'react';
+import {View} from 'react-native';
 import {selectActionNames} from '../../../entities/desktop';
-import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
 import {useAppSelector} from '../../../shared/lib';
-import {Chip, ChipGroup, Notice, Stack, SwitchRow, TextField} from '../../../shared/ui';
+import {Chip, ChipGroup, Notice, SwitchRow, TextField} from '../../../shared/ui';
 import type {TemplateForm} from '../model/useTemplateForm';
-import {IssueList} from './IssueList';
 
 /** Offers the actions of the paired desktops. Without a desktop the name is typed. */
 function ActionField({value, onChange}: {value: string; onChange(actionName: string): void}) {
@@ -39,25 +39,27 @@ function ActionField({value, onChange}: {value: string; onChange(actionName: str
   );
 }
 
-export function ActionSection({form}: {form: TemplateForm}) {
-  const {draft, updateDraft} = form;
+type Props = Pick<TemplateDraft, 'isAction' | 'desktopAction'> & Pick<TemplateForm, 'updateDraft'>;
+
+export const ActionSection = memo(function ActionSection({
+  isAction,
+  desktopAction = '',
+  updateDraft,
+}: Props) {
   return (
-    <Stack gap="xs" style={styles.section}>
+    <>
       <SwitchRow
         icon="zap"
         title={t('editor.runOnDesktop')}
-        isOn={draft.isAction}
-        onChange={isAction => updateDraft({isAction})}
+        isOn={isAction}
+        onChange={isOn => updateDraft({isAction: isOn})}
       />
-      {draft.isAction && (
+      {isAction && (
         <ActionField
-          value={draft.desktopAction ?? ''}
-          onChange={desktopAction => updateDraft({desktopAction})}
+          value={desktopAction}
+          onChange={actionName => updateDraft({desktopAction: actionName})}
         />
       )}
-      <IssueList form={form} field="action" />
-    </Stack>
+    </>
   );
-}
-
-const styles = StyleSheet.create({section: {marginTop: spacing.md}});
+});

@@ -1,18 +1,27 @@
 import {SHARE_TYPES, type ShareType} from '@keychime/protocol';
+import {memo} from 'react';
 import {t} from '../../../shared/i18n';
 import {Chip, ChipGroup, Notice, SectionLabel, Stack} from '../../../shared/ui';
-import {addSharedBlank, findUnreceivedShareType} from '../model/sharedBlanks';
+import {addSharedBlank} from '../model/sharedBlanks';
 import type {TemplateForm} from '../model/useTemplateForm';
 
-export function ShareTypesSection({form: {draft, updateDraft, setDraft}}: {form: TemplateForm}) {
-  const {shareTypes} = draft;
-  const unreceivedType = findUnreceivedShareType(draft);
+type Props = Pick<TemplateForm, 'setDraft'> & {
+  shareTypes: ShareType[];
+  /** A selected type whose content no blank would receive. */
+  unreceivedType?: ShareType;
+};
 
+export const ShareTypesSection = memo(function ShareTypesSection({
+  shareTypes,
+  unreceivedType,
+  setDraft,
+}: Props) {
   function toggleShareType(shareType: ShareType) {
     const otherTypes = shareTypes.filter(type => type !== shareType);
-    updateDraft({
+    setDraft(draft => ({
+      ...draft,
       shareTypes: shareTypes.includes(shareType) ? otherTypes : [...otherTypes, shareType],
-    });
+    }));
   }
 
   return (
@@ -37,7 +46,7 @@ export function ShareTypesSection({form: {draft, updateDraft, setDraft}}: {form:
               <Chip
                 icon="plus"
                 label={t('editor.addSharedBlank')}
-                onPress={() => setDraft(addSharedBlank(draft, unreceivedType))}
+                onPress={() => setDraft(draft => addSharedBlank(draft, unreceivedType))}
               />
             </ChipGroup>
           </>
@@ -45,4 +54,4 @@ export function ShareTypesSection({form: {draft, updateDraft, setDraft}}: {form:
       </Stack>
     </>
   );
-}
+});

@@ -1,44 +1,44 @@
 import {MAX_TITLE_LENGTH, type BlankDraft} from '@keychime/protocol';
-import {useState} from 'react';
-import {BlankRow} from '../../../entities/template';
+import {useCallback, useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {DeleteTemplateDialog} from '../../../features/delete-template';
+import {spacing} from '../../../shared/config';
 import {t} from '../../../shared/i18n';
-import {useAppNavigation, useConfirmedExit} from '../../../shared/navigation';
+import {useConfirmedExit} from '../../../shared/navigation';
 import {
   Button,
   FieldRow,
   IconButton,
   Notice,
   Screen,
-  SectionLabel,
   Stack,
-  Text,
   TextField,
   UnsavedChangesGuard,
   useErrorReporting,
   useSnackbar,
 } from '../../../shared/ui';
-import type {TemplateForm} from '../model/useTemplateForm';
+import type {EditorScreenProps} from '../model/editorRoutes';
+import {findUnreceivedShareType} from '../model/sharedBlanks';
+import {useTemplateFormContext} from '../model/TemplateFormContext';
 import {ActionSection} from './ActionSection';
+import {BlanksSection} from './BlanksSection';
 import {BodyField} from './BodyField';
 import {getFieldIssues, IssueList} from './IssueList';
 import {ShareTypesSection} from './ShareTypesSection';
 import {VersionsSection} from './VersionsSection';
 
-type Props = {
-  form: TemplateForm;
-  onEditBlank(blank: BlankDraft): void;
-  onCreateBlank(): void;
-};
-
-export function TemplateFormScreen({form, onEditBlank, onCreateBlank}: Props) {
-  const navigation = useAppNavigation();
+export function TemplateFormScreen({navigation}: EditorScreenProps<'TemplateForm'>) {
+  const form = useTemplateFormContext();
   const runOperation = useErrorReporting();
   const showMessage = useSnackbar();
   const {isExiting, exitScreen} = useConfirmedExit();
   const [isSaving, setIsSaving] = useState(false);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
-  const {draft, storedTemplate, updateDraft} = form;
+  const {draft, storedTemplate, updateDraft, setDraft} = form;
+  const openBlank = useCallback(
+    (blank?: BlankDraft) => navigation.navigate('Blank', {blank}),
+    [navigation],
+  );
 
   async function saveTemplate() {
     setIsSaving(true);
@@ -93,23 +93,26 @@ export function TemplateFormScreen({form, onEditBlank, onCreateBlank}: Props) {
         </FieldRow>
         <IssueList form={form} field="title" />
         <IssueList form={form} field="keyword" />
-        <BodyField form={form} onCreateBlank={onCreateBlank} />
+        <BodyField form={form} onCreateBlank={() => openBlank()} />
       </Stack>
 
-      <SectionLabel>{t('editor.blanks')}</SectionLabel>
-      {draft.blanks.length === 0 && (
-        <Text variant="metadata" color="textSecondary">
-          {t('editor.noBlanks')}
-        </Text>
-      )}
-      {draft.blanks.map((blank, index) => (
-        <BlankRow key={index} blank={blank} onPress={() => onEditBlank(blank)} />
-      ))}
+      <BlanksSection blanks={draft.blanks} onEdit={openBlank} />
       <IssueList form={form} field="blanks" />
 
-      <ShareTypesSection form={form} />
-      <ActionSection form={form} />
-      {storedTemplate && <VersionsSection templateId={storedTemplate.id} onLoad={form.setDraft} />}
+      <ShareTypesSection
+        shareTypes={draft.shareTypes}
+        unreceivedType={findUnreceivedShareType(draft)}
+        setDraft={setDraft}
+      />
+      <Stack gap="xs" style={styles.action}>
+        <ActionSection
+          isAction={draft.isAction}
+          desktopAction={draft.desktopAction}
+          updateDraft={updateDraft}
+        />
+        <IssueList form={form} field="action" />
+      </Stack>
+      {storedTemplate && <VersionsSection templateId={storedTemplate.id} onLoad={setDraft} />}
 
       <UnsavedChangesGuard hasChanges={form.hasChanges && !isExiting} />
       {isConfirmingDeletion && storedTemplate && (
@@ -122,3 +125,5 @@ export function TemplateFormScreen({form, onEditBlank, onCreateBlank}: Props) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({action: {marginTop: spacing.md}});

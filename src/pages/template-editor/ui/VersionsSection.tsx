@@ -1,4 +1,5 @@
 import {toTemplateDraft, type Template, type TemplateDraft} from '@keychime/protocol';
+import {memo} from 'react';
 import {selectReplacedVersions, TemplateSummary} from '../../../entities/template';
 import {t} from '../../../shared/i18n';
 import {
@@ -12,7 +13,7 @@ import {Notice, RowPressable, SectionLabel, Text, useSnackbar} from '../../../sh
 
 type Props = {templateId: string; onLoad(draft: TemplateDraft): void};
 
-export function VersionsSection({templateId, onLoad}: Props) {
+export const VersionsSection = memo(function VersionsSection({templateId, onLoad}: Props) {
   const showMessage = useSnackbar();
   const regionalSettings = useRegionalSettings();
   const versions = useAppSelector(state => selectReplacedVersions(state, templateId));
@@ -45,4 +46,4 @@ export function VersionsSection({templateId, onLoad}: Props) {
       ))}
     </>
   );
-}
+});

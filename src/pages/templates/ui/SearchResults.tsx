@@ -19,6 +19,8 @@ export const SearchResults = memo(function SearchResults({query, onOpenMenu}: Pr
   return (
     <FlatList
       {...TEMPLATE_LIST_PROPS}
+      // A keystroke replaces most rows, so only one screen of them is rendered in advance.
+      windowSize={3}
       data={matches}
       renderItem={({item}) => <TemplateRow template={item} onOpenMenu={onOpenMenu} />}
       ListHeaderComponent={matches.length > 0 ? <SectionLabel>{summary}</SectionLabel> : undefined}

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import type {ThemeColors} from '../../services';
@@ -11,7 +12,7 @@ export type IllustrationName = keyof typeof illustrationPaths;
 type Props<Name> = {name: Name; size?: number; color?: keyof ThemeColors};
 type GlyphProps = {path: string; gridSize: number; size: number; color?: keyof ThemeColors};
 
-function Glyph({path, gridSize, size, color = 'foreground'}: GlyphProps) {
+const Glyph = memo(function Glyph({path, gridSize, size, color = 'foreground'}: GlyphProps) {
   const colors = useColors();
   return (
     <View aria-hidden>
@@ -20,7 +21,7 @@ function Glyph({path, gridSize, size, color = 'foreground'}: GlyphProps) {
       </Svg>
     </View>
   );
-}
+});
 
 /** A Pixelarticons glyph for controls, at 24 points or less. */
 export function Icon({name, size = 24, color}: Props<IconName>) {
