@@ -1,6 +1,8 @@
+import type {TemplateDraft} from '@keychime/protocol';
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {registerApp, startApp} from '../../src/app';
 import {updateSettings} from '../../src/entities/settings';
+import {addTemplates} from '../../src/entities/template';
 import {createFakeState} from '../fakes/fakeState';
 import {loadSampleCalendar} from '../sample-data/sampleCalendar';
 import {loadSampleTemplates} from '../sample-data/sampleTemplates';
@@ -27,6 +29,9 @@ export function createPreview() {
     async skipOnboarding() {
       await store.dispatch(startApp());
       await store.dispatch(updateSettings({isOnboardingComplete: true}));
+    },
+    async addTemplates(drafts: TemplateDraft[]) {
+      await store.dispatch(addTemplates(drafts));
     },
     async loadSampleData() {
       await store.dispatch(startApp());

@@ -11,12 +11,8 @@ const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.j
 const UNCOMPILED_LIBRARIES =
   /node_modules\/(react-native-(reanimated|worklets|gesture-handler|reorderable-list|keyboard-controller)|@gorhom\/bottom-sheet|@react-native\/assets-registry)\//;
 
-const GLOBALS = {
-  __DEV__: 'true',
-  global: 'globalThis',
-  'process.env.NODE_ENV': '"development"',
-  'process.env': '{}',
-};
+/** `production` leaves out the checks and warnings of React and the libraries, as a release does. */
+export type BuildMode = 'development' | 'production';
 
 function requiresBabel(code: string, fileName: string): boolean {
   if (!/\.[jt]sx?$/.test(fileName)) {
@@ -48,12 +44,18 @@ const babelPlugin = {
   },
 } satisfies Plugin;
 
-export function createViteConfig(): InlineConfig {
+export function createViteConfig(mode: BuildMode = 'development'): InlineConfig {
+  const globals = {
+    __DEV__: String(mode === 'development'),
+    global: 'globalThis',
+    'process.env.NODE_ENV': JSON.stringify(mode),
+    'process.env': '{}',
+  };
   return {
     configFile: false,
     root: path.join(PROJECT_ROOT, 'dev/preview'),
     logLevel: 'warn',
-    define: GLOBALS,
+    define: globals,
     plugins: [babelPlugin],
     oxc: {jsx: {runtime: 'automatic'}},
     resolve: {alias: {'react-native': 'react-native-web'}, extensions: EXTENSIONS},
@@ -61,7 +63,7 @@ export function createViteConfig(): InlineConfig {
       rolldownOptions: {
         plugins: [babelPlugin],
         resolve: {extensions: EXTENSIONS},
-        transform: {define: GLOBALS},
+        transform: {define: globals},
       },
     },
   };

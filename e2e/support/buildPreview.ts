@@ -1,17 +1,12 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {build} from 'vite';
-import {createViteConfig} from '../../dev/server/createViteConfig';
+import {buildPreviewBundle} from '../../dev/server/previewBundle';
 
 /** Bundles the preview once for all tests. The returned function is the global teardown. */
 export default async function buildPreview() {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'keychime-preview-'));
   process.env.PREVIEW_DIRECTORY = outputDirectory;
-  await build({
-    ...createViteConfig(),
-    logLevel: 'error',
-    build: {outDir: outputDirectory, minify: false, reportCompressedSize: false},
-  });
+  await buildPreviewBundle(outputDirectory, 'development');
   return () => rm(outputDirectory, {recursive: true});
 }

@@ -2,8 +2,7 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {expect, test as baseTest} from '@playwright/test';
-import {mergeConfig, preview} from 'vite';
-import {createHostsConfig} from '../../dev/server/createHostsConfig';
+import {servePreviewBundle} from '../../dev/server/previewBundle';
 import {startDevHosts, type DesktopControls, type DevHosts} from '../../dev/server/startDevHosts';
 import {PhoneApp} from './PhoneApp';
 
@@ -40,14 +39,7 @@ export const test = baseTest.extend<Fixtures>({
   },
 
   baseURL: async ({hosts}, provide) => {
-    const server = await preview(
-      mergeConfig(createHostsConfig(hosts), {
-        configFile: false,
-        logLevel: 'silent',
-        build: {outDir: process.env.PREVIEW_DIRECTORY},
-        preview: {port: 0},
-      }),
-    );
+    const server = await servePreviewBundle(process.env.PREVIEW_DIRECTORY, hosts);
     await provide(server.resolvedUrls?.local[0]);
     await server.close();
   },
