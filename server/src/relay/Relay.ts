@@ -125,8 +125,11 @@ export class Relay {
   ): void {
     const exchange = this.getUnclaimedExchange(desktopId, replyId);
     const timer = setTimeout(() => {
-      exchange.handleResult = null;
-      handleResult(null);
+      // An exchange that has ended has its result in a scheduled write.
+      if (this.exchanges.has(replyId)) {
+        exchange.handleResult = null;
+        handleResult(null);
+      }
     }, RELAY_WAIT_MS);
     this.takeResult(desktopId, replyId, result => {
       handleResult(result);
@@ -165,10 +168,11 @@ export class Relay {
 
   /**
    * While other exchanges are in progress, batches socket writes after the event loop's reads,
-   * which saves CPU time. An idle relay writes at once.
+   * which saves CPU time. An idle relay writes at once, except during shutdown: the server then
+   * closes each connection whose response has ended, even if it is not flushed.
    */
   private scheduleWrite(write: () => void): void {
-    if (this.exchanges.size === 0) {
+    if (this.exchanges.size === 0 && this.resolveDrain === null) {
       write();
     } else {
       setImmediate(write);
