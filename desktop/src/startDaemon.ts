@@ -106,7 +106,7 @@ async function startServices(options: DaemonOptions, cleanups: (() => unknown)[]
   function wakeInstantPhones(): void {
     for (const {name, wake} of state.phones.listPairedPhones()) {
       if (wake?.mode === 'instant') {
-        backend?.notifyWakeAddress(wake.address).catch(error => {
+        void backend?.notifyWakeAddress(wake.address, error => {
           logMessage(`Could not tell ${name} about a pass: ${getErrorMessage(error)}`);
         });
       }

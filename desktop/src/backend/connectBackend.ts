@@ -1,8 +1,8 @@
 import {backendUrlSchema, createBackendClient, deriveDesktopId} from '@keychime/protocol';
 import type {EnvelopeHandler} from '../link/EnvelopeHandler';
+import {createWakeNotifier} from './createWakeNotifier';
 import {DesktopLicence, type LicenceStatus} from './DesktopLicence';
 import {RelayConnection} from './RelayConnection';
-import {retryBackendCall} from './retryBackendCall';
 
 const DEFAULT_CHECK_INTERVAL_MS = 15_000;
 
@@ -26,8 +26,11 @@ export type BackendConnection = {
    * with a `BackendError` and keeps the previous key if it is invalid, expired or not verifiable.
    */
   activateLicence(licenceKey: string): Promise<BackendStatus>;
-  /** Notifies the phone at `wakeAddress` that a pass arrived, and retries a transient failure. */
-  notifyWakeAddress(wakeAddress: string): Promise<void>;
+  /**
+   * Notifies the phone at `wakeAddress` that a pass arrived, and resolves after the first attempt.
+   * A transient failure is retried; `onError` receives a failure that is not.
+   */
+  notifyWakeAddress(wakeAddress: string, onError: (error: unknown) => void): Promise<void>;
   close(): void;
 };
 
@@ -37,6 +40,7 @@ export function connectBackend(options: BackendOptions): BackendConnection {
   const backendUrl = backendUrlSchema.parse(options.backendUrl);
   const client = createBackendClient({backendUrl, fetch});
   const licence = new DesktopLicence(client, deriveDesktopId(desktopSecret), licenceKey, getNow);
+  const wakeNotifier = createWakeNotifier(client);
   const relay = new RelayConnection({
     backendUrl,
     desktopSecret,
@@ -45,7 +49,6 @@ export function connectBackend(options: BackendOptions): BackendConnection {
     handleEnvelope,
     checkIntervalMs: options.checkIntervalMs ?? DEFAULT_CHECK_INTERVAL_MS,
   });
-  const shutdown = new AbortController();
 
   function getStatus(): BackendStatus {
     return {isConnected: relay.isOpen(), licence: licence.getStatus()};
@@ -60,10 +63,9 @@ export function connectBackend(options: BackendOptions): BackendConnection {
       await relay.replaceSocket();
       return getStatus();
     },
-    notifyWakeAddress: address =>
-      retryBackendCall(() => client.notifyWakeAddress(address), shutdown.signal),
+    notifyWakeAddress: wakeNotifier.notifyAddress,
     close() {
-      shutdown.abort();
+      wakeNotifier.close();
       relay.close();
     },
   };
