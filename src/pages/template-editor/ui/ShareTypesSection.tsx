@@ -5,7 +5,7 @@ import {Chip, ChipGroup, Notice, SectionLabel, Stack} from '../../../shared/ui';
 import {addSharedBlank} from '../model/sharedBlanks';
 import type {TemplateForm} from '../model/useTemplateForm';
 
-type Props = Pick<TemplateForm, 'setDraft'> & {
+type Props = Pick<TemplateForm, 'setDraft' | 'updateDraft'> & {
   shareTypes: ShareType[];
   /** A selected type whose content no blank would receive. */
   unreceivedType?: ShareType;
@@ -15,13 +15,13 @@ export const ShareTypesSection = memo(function ShareTypesSection({
   shareTypes,
   unreceivedType,
   setDraft,
+  updateDraft,
 }: Props) {
   function toggleShareType(shareType: ShareType) {
     const otherTypes = shareTypes.filter(type => type !== shareType);
-    setDraft(draft => ({
-      ...draft,
+    updateDraft({
       shareTypes: shareTypes.includes(shareType) ? otherTypes : [...otherTypes, shareType],
-    }));
+    });
   }
 
   return (

@@ -103,6 +103,7 @@ export function TemplateFormScreen({navigation}: EditorScreenProps<'TemplateForm
         shareTypes={draft.shareTypes}
         unreceivedType={findUnreceivedShareType(draft)}
         setDraft={setDraft}
+        updateDraft={updateDraft}
       />
       <Stack gap="xs" style={styles.action}>
         <ActionSection
